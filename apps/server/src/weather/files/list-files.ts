@@ -1,0 +1,62 @@
+import type { Stats } from 'node:fs';
+import { readdir, stat } from 'node:fs/promises';
+import { join } from 'node:path';
+
+/** One version of a file: any write, replacement or change of rights gives a new stamp. */
+export interface FileVersion {
+  path: string;
+  stamp: string;
+  modifiedAt: number;
+}
+
+export interface Listing {
+  /** Oldest first. */
+  files: FileVersion[];
+  /** The reason for each path that could not be listed. */
+  unreadable: Map<string, string>;
+  /** How many of the oldest files were left out, over the limit. */
+  overLimit: number;
+}
+
+export const stampOf = (stats: Stats): string =>
+  [stats.ino, stats.size, stats.mtimeMs, stats.ctimeMs].join();
+
+export const unreadableReason = (error: unknown): string =>
+  `cannot be read (${(error as NodeJS.ErrnoException).code ?? String(error)})`;
+
+/** Copying tools hide their unfinished files, and NOAA puts an .idx beside each file. */
+const isCompanion = (name: string): boolean => name.startsWith('.') || name.endsWith('.idx');
+
+export async function listFiles(root: string, maxFiles: number): Promise<Listing> {
+  const listing: Listing = { files: [], unreadable: new Map(), overLimit: 0 };
+  const seenFolders = new Set<string>();
+
+  function keepNewest(): void {
+    const { files } = listing;
+    files.sort((a, b) => a.modifiedAt - b.modifiedAt || (a.path < b.path ? -1 : 1));
+    listing.overLimit += files.splice(0, files.length - maxFiles).length;
+  }
+
+  async function visit(path: string): Promise<void> {
+    try {
+      const stats = await stat(path);
+      if (stats.isFile()) {
+        listing.files.push({ path, stamp: stampOf(stats), modifiedAt: stats.mtimeMs });
+        if (listing.files.length >= 2 * maxFiles) keepNewest();
+      }
+      // Links are followed, so a folder can turn up inside itself.
+      const identity = `${stats.dev}:${stats.ino}`;
+      if (!stats.isDirectory() || seenFolders.has(identity)) return;
+      seenFolders.add(identity);
+      for (const name of await readdir(path)) {
+        if (!isCompanion(name)) await visit(join(path, name));
+      }
+    } catch (error) {
+      listing.unreadable.set(path, unreadableReason(error));
+    }
+  }
+
+  await visit(root);
+  keepNewest();
+  return listing;
+}

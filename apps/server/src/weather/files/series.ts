@@ -1,0 +1,69 @@
+import { stepsBetween } from './steps';
+import type { WeatherField } from './weather-file';
+
+/** A quantity at one hour, as a weighted sum of fields. */
+export interface Blend {
+  terms: { field: WeatherField; weight: number }[];
+  isDoubtful: boolean;
+}
+
+/** By hour of the run. Hours in a hole are absent. */
+export type Series = ReadonlyMap<number, Blend>;
+
+/** A field that, times `toTotal`, is the total between two hours of the run. */
+export interface Window {
+  field: WeatherField;
+  start: number;
+  end: number;
+  toTotal: number;
+}
+
+/** Of two fields for the same hour, the later one in the list wins. */
+export function instantSeries(fields: readonly WeatherField[]): Series {
+  const byHour = new Map(fields.map((field) => [field.grib.endHour, field]));
+  const series = new Map<number, Blend>();
+  for (const [hour, field] of byHour) {
+    series.set(hour, { terms: [{ field, weight: 1 }], isDoubtful: false });
+  }
+  for (const { start, end, isDoubtful } of stepsBetween(byHour.keys())) {
+    for (let hour = start + 1; hour < end; hour++) {
+      const share = (hour - start) / (end - start);
+      const terms = [
+        { field: byHour.get(start)!, weight: 1 - share },
+        { field: byHour.get(end)!, weight: share },
+      ];
+      series.set(hour, { terms, isDoubtful });
+    }
+  }
+  return series;
+}
+
+/**
+ * The rate in the hour that begins at each hour. A step's total is a window of its own or the
+ * difference of two windows that share a start. Windows overlap, so they are never added.
+ */
+export function rateSeries(windows: readonly Window[]): Series {
+  const byEnd = new Map<number, Map<number, Window>>();
+  for (const window of windows) {
+    byEnd.set(window.end, (byEnd.get(window.end) ?? new Map()).set(window.start, window));
+  }
+
+  const series = new Map<number, Blend>();
+  const edges = windows.flatMap(({ start, end }) => [start, end]);
+  for (const { start, end, isDoubtful } of stepsBetween(edges)) {
+    // The shortest window has the smallest numbers, and so the least rounding.
+    const [whole] = [...(byEnd.get(end)?.values() ?? [])]
+      .filter((window) => window.start === start || byEnd.get(start)?.has(window.start))
+      .sort((a, b) => b.start - a.start);
+    if (!whole) continue;
+    const before = byEnd.get(start)?.get(whole.start);
+    const terms = [{ field: whole.field, weight: whole.toTotal / (end - start) }];
+    if (before) terms.push({ field: before.field, weight: -before.toTotal / (end - start) });
+    for (let hour = start; hour < end; hour++) series.set(hour, { terms, isDoubtful });
+  }
+  return series;
+}
+
+/** The last step has no hour after it, so it takes the rate of the hour before. */
+export const rateAt = (series: Series, hour: number): Blend | undefined =>
+  series.get(hour) ?? series.get(hour - 1);
