@@ -97,6 +97,17 @@ function valueSections(field: FieldSpec): Buffer[] {
   ];
 }
 
+const encoded = new WeakMap<FieldSpec['values'], { format: string; sections: Buffer[] }>();
+
+/** Generated runs repeat the same large arrays over many steps. */
+function valueSectionsOnce(field: FieldSpec): Buffer[] {
+  const format = [field.packing, field.bitmap, field.decimalScale, field.claim?.packing].join();
+  if (encoded.get(field.values)?.format !== format) {
+    encoded.set(field.values, { format, sections: valueSections(field) });
+  }
+  return encoded.get(field.values)!.sections;
+}
+
 /** One GRIB2 message, for tests and benchmarks. Further fields share the first one's grid. */
 export function encodeMessage(first: FieldSpec, ...others: FieldSpec[]): Buffer {
   const body = Buffer.concat([
@@ -108,7 +119,7 @@ export function encodeMessage(first: FieldSpec, ...others: FieldSpec[]): Buffer 
       Buffer.of(0, 1),
     ),
     gridSection(first),
-    ...[first, ...others].flatMap((field) => [productSection(field), ...valueSections(field)]),
+    ...[first, ...others].flatMap((field) => [productSection(field), ...valueSectionsOnce(field)]),
     Buffer.from('7777'),
   ]);
   return Buffer.concat([

@@ -16,6 +16,8 @@ export interface NodeWeather {
 const [TEMP, EAST, NORTH, RAIN, CHANCE, HUMIDITY, UV, ELEVATION] = [0, 1, 2, 3, 4, 5, 6, 7];
 const CHANNELS = 8;
 const ROW = TILE_NODES * CHANNELS;
+/** Below this, a place lies too close to missing nodes for the other corners to speak for it. */
+const LEAST_KNOWN_WEIGHT = 0.25;
 
 /** One tile at one hour, ready to be interpolated. About 9 kB. */
 export class Frame {
@@ -85,6 +87,6 @@ export class Frame {
       sum += value * weight;
       weights += weight;
     }
-    return sum / weights;
+    return weights >= LEAST_KNOWN_WEIGHT ? sum / weights : NaN;
   }
 }

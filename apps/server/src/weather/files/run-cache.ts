@@ -19,6 +19,8 @@ export interface OpenRun {
 const MAX_OPEN_RUNS = 16;
 /** About 55 MB. */
 const MAX_FRAMES = 6000;
+/** A ride of days is read in parts, so that shorter rides get their turn in between. */
+const HOURS_PER_TURN = 12;
 
 /** Everything that is read from a run's files, within fixed bounds of memory. */
 export class RunCache {
@@ -45,27 +47,39 @@ export class RunCache {
     );
   }
 
-  framesOf(
+  async framesOf(
     opened: OpenRun,
     tiles: ReadonlySet<number>,
-    range: HourRange,
-  ): RideFrames | Promise<RideFrames> {
-    const cached = this.lookUp(opened, tiles, range);
-    if (cached.missingTiles.size === 0) return cached.found;
-    return this.inTurn(async () => {
-      const { found, missingTiles, missingHours } = this.lookUp(opened, tiles, range);
-      const built = buildFrames(opened.run, opened.timeline, [...missingTiles], [...missingHours]);
-      for await (const { tile, hour, frame } of built) {
-        found.get(tile)![hour - range[0]] = frame;
-        this.frames.set(frameKey(opened, tile, hour), frame);
-      }
-      return found;
-    });
+    [first, last]: HourRange,
+  ): Promise<RideFrames> {
+    const frames = new Map(Array.from(tiles, (tile) => [tile, [] as Frame[]]));
+    for (let from = first; from <= last; from += HOURS_PER_TURN) {
+      const range: HourRange = [from, Math.min(from + HOURS_PER_TURN - 1, last)];
+      const { found, missingTiles } = this.lookUp(opened, tiles, range);
+      const part =
+        missingTiles.size === 0 ? found : await this.inTurn(() => this.build(opened, tiles, range));
+      for (const [tile, list] of frames) list.push(...part.get(tile)!);
+    }
+    return frames;
   }
 
   /** Resolves when no file is being read. */
   idle(): Promise<void> {
     return this.inTurn(async () => {});
+  }
+
+  private async build(
+    opened: OpenRun,
+    tiles: ReadonlySet<number>,
+    range: HourRange,
+  ): Promise<RideFrames> {
+    const { found, missingTiles, missingHours } = this.lookUp(opened, tiles, range);
+    const built = buildFrames(opened.run, opened.timeline, [...missingTiles], [...missingHours]);
+    for await (const { tile, hour, frame } of built) {
+      found.get(tile)![hour - range[0]] = frame;
+      this.frames.set(frameKey(opened, tile, hour), frame);
+    }
+    return found;
   }
 
   private lookUp(opened: OpenRun, tiles: ReadonlySet<number>, [first, last]: HourRange) {
