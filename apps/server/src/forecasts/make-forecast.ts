@@ -1,0 +1,121 @@
+import {
+  advise,
+  defaultDurationMin,
+  Figures,
+  joinedCourse,
+  layOutRide,
+  originHazards,
+  WeatherGap,
+  weatherRequests,
+  wordAdvice,
+  type Advice,
+  type Ride,
+  type RideLayout,
+} from '@cwg/advice';
+import type { Course, Forecast, ForecastRequest, WeatherOrigin } from '@cwg/contracts';
+import moment from 'moment-timezone';
+import { v7 as orderedId } from 'uuid';
+import type { Rider } from '../accounts/sessions';
+import { instant, type Database } from '../database/schema';
+import { ApiError } from '../http/api-error';
+import { ownRoute, routeNotFound } from '../routes/route-store';
+import type { Services } from '../services';
+import { WeatherUnavailable, type WeatherSource } from '../weather/weather-source';
+
+export type FreshForecast = Omit<Forecast, 'stale'>;
+
+export interface PlannedRoute {
+  name: string;
+  layout: RideLayout;
+}
+
+export async function plannedRoute(
+  db: Database,
+  userId: string,
+  { routeId, direction, joinKm }: ForecastRequest,
+): Promise<PlannedRoute> {
+  const route = ownRoute(db, userId, routeId);
+  if (joinKm === undefined) {
+    const { name, layout } = await route
+      .innerJoin('route_layouts', 'route_id', 'id')
+      .where('direction', '=', direction)
+      .select(['name', 'layout'])
+      .executeTakeFirstOrThrow(routeNotFound);
+    return { name, layout: JSON.parse(layout) as RideLayout };
+  }
+  const { name, course } = await route
+    .innerJoin('route_tracks', 'route_id', 'id')
+    .select(['name', 'course'])
+    .executeTakeFirstOrThrow(routeNotFound);
+  const ahead = joinedCourse(JSON.parse(course) as Course, direction, joinKm);
+  if (!ahead) throw new ApiError('invalid', 'That is the end of the route. Ride it the other way.');
+  return { name, layout: layOutRide(ahead) };
+}
+
+async function adviseOn(
+  ride: Ride,
+  source: WeatherSource | null,
+): Promise<[Advice, WeatherOrigin]> {
+  try {
+    if (!source) throw new WeatherUnavailable('This server has no weather data yet.');
+    const requests = weatherRequests(ride);
+    const weather = await source.forRide({
+      places: requests,
+      from: Math.min(...requests.map(({ from }) => from)),
+      to: Math.max(...requests.map(({ to }) => to)),
+    });
+    const forecasts = await Promise.all(
+      requests.map(async ({ lat, lon, from, to }) =>
+        weather.getHourlyPointForecast(lat, lon, from, to),
+      ),
+    );
+    return [advise(ride, forecasts), weather.origin];
+  } catch (error) {
+    if (!(error instanceof WeatherUnavailable || error instanceof WeatherGap)) throw error;
+    throw new ApiError('weather_unavailable', error.message);
+  }
+}
+
+export async function makeForecast(
+  services: Services,
+  { user, preferences, deviceId, timeZone }: Rider,
+  { name, layout }: PlannedRoute,
+  request: ForecastRequest,
+): Promise<FreshForecast> {
+  const { routeId, effort, direction } = request;
+  const startAt = Date.parse(request.startAt);
+  const durationMin =
+    request.durationMin ?? defaultDurationMin(layout.distanceKm, effort, preferences);
+  const ride = { layout, startAt, durationMin, effort, preferences };
+  const [advice, weather] = await adviseOn(ride, services.weather);
+
+  const now = services.now();
+  advice.hazards.push(...originHazards(weather, now));
+  const zone = moment.tz.zone(timeZone)!;
+  const figures = new Figures({
+    units: preferences.units,
+    clock24: preferences.units === 'metric',
+    startAt: instant(startAt),
+    utcOffsetMin: (time) => -zone.utcOffset(time),
+  });
+  return {
+    id: orderedId(),
+    userId: user.id,
+    routeId,
+    routeName: name,
+    deviceId,
+    startAt: instant(startAt),
+    durationMin,
+    distanceKm: layout.distanceKm,
+    effort,
+    direction,
+    createdAt: instant(now),
+    fetchedAt: instant(now),
+    weather,
+    start: advice.start,
+    segments: advice.segments,
+    samples: advice.samples,
+    outline: layout.outline,
+    recommendation: wordAdvice(advice, figures),
+  };
+}

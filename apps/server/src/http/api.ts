@@ -1,0 +1,63 @@
+import { ERROR_STATUS } from '@cwg/contracts';
+import { Hono, type Context } from 'hono';
+import { bodyLimit } from 'hono/body-limit';
+import { cors } from 'hono/cors';
+import { secureHeaders } from 'hono/secure-headers';
+import { accountsApi } from '../accounts/accounts-api';
+import { billingApi } from '../billing/billing-api';
+import { forecastsApi } from '../forecasts/forecasts-api';
+import { routesApi } from '../routes/routes-api';
+import type { Services } from '../services';
+import { ApiError } from './api-error';
+import { MAX_JSON_BYTES } from './input';
+import { webApp } from './web-app';
+
+function refuse(c: Context, { code, message, retryAfterSeconds }: ApiError): Response {
+  if (retryAfterSeconds) c.header('Retry-After', String(retryAfterSeconds));
+  return c.json({ error: { code, message } }, ERROR_STATUS[code]);
+}
+
+const limitJson = bodyLimit({
+  maxSize: MAX_JSON_BYTES,
+  onError: (c) => refuse(c, new ApiError('too_large', 'That request is over 64 KB.')),
+});
+
+export function createApi(services: Services, webRoot: string | undefined): Hono {
+  const { settings, log } = services;
+  const api = new Hono();
+
+  api.use(
+    secureHeaders({
+      contentSecurityPolicy: {
+        defaultSrc: ["'self'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:'],
+        baseUri: ["'none'"],
+        objectSrc: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    }),
+  );
+  if (settings.CORS_ORIGINS) api.use(cors({ origin: settings.CORS_ORIGINS, maxAge: 600 }));
+  if (webRoot) api.route('/', webApp(webRoot));
+
+  api.use((c, next) => {
+    c.header('Cache-Control', 'no-store');
+    // A GPX upload is streamed under its own limit.
+    return c.req.method === 'GET' || c.req.path === '/routes' ? next() : limitJson(c, next);
+  });
+  api.get('/health', (c) => c.json({ status: 'ok' }));
+  api.route('/', accountsApi(services));
+  api.route('/', billingApi(services));
+  api.route('/routes', routesApi(services));
+  api.route('/forecasts', forecastsApi(services));
+
+  api.notFound((c) => refuse(c, new ApiError('not_found', 'There is nothing at this address.')));
+  api.onError((error, c) => {
+    if (error instanceof ApiError) return refuse(c, error);
+    // Only the stack: a database error's other fields can quote a row.
+    log.error({ method: c.req.method, path: c.req.path, stack: error.stack }, 'request failed');
+    return refuse(c, new ApiError('internal', 'Something went wrong on our side. Try again.'));
+  });
+  return api;
+}

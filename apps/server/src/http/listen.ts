@@ -1,0 +1,32 @@
+import { getRequestListener } from '@hono/node-server';
+import type { Hono } from 'hono';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { isIPv6, type AddressInfo } from 'node:net';
+import { SettingsError } from '../settings';
+
+const DRAIN_MS = 10_000;
+
+export interface Listener {
+  url: string;
+  /** Lets calls that are under way finish first. */
+  close(): Promise<void>;
+}
+
+export async function listen(app: Hono, host: string, port: number): Promise<Listener> {
+  const server = createServer(getRequestListener(app.fetch));
+  await once(server.listen(port, host), 'listening').catch(({ message }: Error) => {
+    throw new SettingsError(`Cannot listen at this HOST and PORT: ${message}`);
+  });
+  const { port: bound } = server.address() as AddressInfo;
+  return {
+    url: `http://${isIPv6(host) ? `[${host}]` : host}:${bound}`,
+    async close() {
+      const sweep = setInterval(() => server.closeIdleConnections(), 50);
+      const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+      await once(server.close(), 'close');
+      clearInterval(sweep);
+      clearTimeout(deadline);
+    },
+  };
+}

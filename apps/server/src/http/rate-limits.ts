@@ -1,0 +1,53 @@
+import { getConnInfo } from '@hono/node-server/conninfo';
+import type { Context } from 'hono';
+import { RateLimiterMemory, RateLimiterRes } from 'rate-limiter-flexible';
+import type { Settings } from '../settings';
+import { ApiError } from './api-error';
+
+const HOUR_S = 3600;
+
+export const LIMITS = {
+  /** By e-mail and network address, so that a stranger's guesses do not lock the owner out. */
+  passwordGuess: { points: 10, duration: HOUR_S / 4, what: 'wrong passwords', inDemo: true },
+  /** By e-mail alone, against guesses from many addresses. */
+  accountGuess: { points: 100, duration: HOUR_S, what: 'wrong passwords', inDemo: true },
+  signIn: { points: 3000, duration: HOUR_S, what: 'sign-ins', inDemo: false },
+  signUp: { points: 300, duration: HOUR_S, what: 'new accounts', inDemo: false },
+  import: { points: 600, duration: HOUR_S, what: 'imports', inDemo: false },
+  forecast: { points: 1200, duration: HOUR_S, what: 'forecasts', inDemo: false },
+};
+type LimitName = keyof typeof LIMITS;
+
+export class RateLimits {
+  private readonly limiters = new Map<string, RateLimiterMemory>();
+
+  constructor(private readonly settings: Settings) {
+    for (const [name, { points, duration, inDemo }] of Object.entries(LIMITS)) {
+      if (inDemo || !settings.demo) {
+        this.limiters.set(name, new RateLimiterMemory({ points, duration }));
+      }
+    }
+  }
+
+  async count(name: LimitName, key: string): Promise<void> {
+    try {
+      await this.limiters.get(name)?.consume(key);
+    } catch (refusal) {
+      if (!(refusal instanceof RateLimiterRes)) throw refusal;
+      const seconds = Math.ceil(refusal.msBeforeNext / 1000);
+      const message = `Too many ${LIMITS[name].what}. Try again in ${Math.ceil(seconds / 60)} min.`;
+      throw new ApiError('rate_limited', message, seconds);
+    }
+  }
+
+  async forget(name: LimitName, key: string): Promise<void> {
+    await this.limiters.get(name)?.delete(key);
+  }
+
+  addressOf(c: Context): string {
+    // Only the last entry is the proxy's own word; the client can write the others.
+    const forwarded =
+      this.settings.TRUST_PROXY === 'true' && c.req.header('x-forwarded-for')?.split(',').at(-1);
+    return (forwarded || getConnInfo(c).remote.address || '').trim();
+  }
+}

@@ -1,0 +1,68 @@
+import { fileURLToPath } from 'node:url';
+import { parseArgs } from 'node:util';
+import { pino } from 'pino';
+import { name, version } from '../../../package.json';
+import { WEB_BASE } from './http/web-app';
+import { readSettings, SettingsError } from './settings';
+import { startServer } from './start-server';
+import { describeWeatherFolder } from './weather/files/describe-folder';
+
+const USAGE = `Usage: ${name} [--demo]
+       ${name} weather [folder]
+
+Serves the API, and the web app under ${WEB_BASE}.
+
+  --demo      Listen on loopback, with sample weather, local billing and local platforms
+  --version   Print the version
+  --help      Print this text
+  weather     Print what a folder of forecast files covers (WEATHER_DIR by default)
+
+Settings, as environment variables:
+  HOST, PORT        Where to listen (127.0.0.1, 8787)
+  DATA_DIR          The SQLite file and the server's key (./data)
+  DATABASE_URL      Use PostgreSQL instead of SQLite
+  WEATHER_DIR       A folder of GFS forecast files in GRIB2
+  WEATHER_FIXTURE   A JSON file of fixed weather, for tests
+
+docs/server.md lists the rest.`;
+
+async function serve(demo: boolean): Promise<void> {
+  const server = await startServer({
+    environment: process.env,
+    demo,
+    log: pino({ base: undefined }),
+    now: () => Date.now(),
+    webRoot: fileURLToPath(new URL('web', import.meta.url)),
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  console.log(`Cycling Weather Gear${demo ? ' (demo)' : ''} is at ${server.url}${WEB_BASE}/`);
+}
+
+async function describeWeather(folder = process.env.WEATHER_DIR): Promise<void> {
+  const { WEATHER_DIR } = readSettings({ WEATHER_DIR: folder }, false);
+  if (!WEATHER_DIR) throw new SettingsError('Name a folder, or set WEATHER_DIR.');
+  console.log(await describeWeatherFolder(WEATHER_DIR));
+}
+
+async function run(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      demo: { type: 'boolean', default: false },
+      version: { type: 'boolean', short: 'v' },
+      help: { type: 'boolean', short: 'h' },
+    },
+  });
+  const [command, folder] = positionals;
+  if (values.help) console.log(USAGE);
+  else if (values.version) console.log(version);
+  else if (command === undefined) await serve(values.demo);
+  else if (command === 'weather') await describeWeather(folder);
+  else throw new SettingsError(`Unknown command "${command}". See --help.`);
+}
+
+run().catch((error: NodeJS.ErrnoException) => {
+  const expected = error instanceof SettingsError || error.code?.startsWith('ERR_PARSE_ARGS');
+  console.error(expected ? error.message : error);
+  process.exitCode = 1;
+});

@@ -1,0 +1,14 @@
+// saxen ships no types. These cover what the GPX reader uses.
+declare module 'saxen' {
+  export class Parser {
+    on(
+      event: 'openTag',
+      hook: (name: string, attributes: () => Record<string, string>) => void,
+    ): this;
+    on(event: 'closeTag', hook: () => void): this;
+    on(event: 'text' | 'cdata' | 'attention', hook: (text: string) => void): this;
+    on(event: 'error', hook: (error: Error) => void): this;
+    write(xml: string): this;
+    end(): void;
+  }
+}

@@ -1,0 +1,58 @@
+import type { Logger } from 'pino';
+import { openDatabase } from './database/open-database';
+import { createApi } from './http/api';
+import { listen, type Listener } from './http/listen';
+import { RateLimits } from './http/rate-limits';
+import type { Services } from './services';
+import { readSettings, type Environment, type Settings } from './settings';
+import { openFolderWeather } from './weather/files/folder-weather';
+import { fixtureWeather } from './weather/fixture-weather';
+import { sampleWeather } from './weather/sample-weather';
+import type { WeatherSource } from './weather/weather-source';
+
+export interface ServerOptions {
+  environment: Environment;
+  demo: boolean;
+  log: Logger;
+  now(): number;
+  /** The folder of the app's web build, where there is one. */
+  webRoot?: string;
+}
+
+async function chooseWeather(settings: Settings, log: Logger): Promise<WeatherSource | null> {
+  if (settings.WEATHER_DIR) return openFolderWeather(settings.WEATHER_DIR, log);
+  if (settings.WEATHER_FIXTURE) return fixtureWeather(settings.WEATHER_FIXTURE, log);
+  if (settings.demo) return sampleWeather;
+  log.warn('No weather: set WEATHER_DIR to a folder of GRIB2 files. Forecasts will answer 503.');
+  return null;
+}
+
+/** The composition root. */
+export async function startServer(options: ServerOptions): Promise<Listener> {
+  const { log, now } = options;
+  const settings = readSettings(options.environment, options.demo);
+  const cleanUps: (() => Promise<unknown> | undefined)[] = [];
+  const close = async (): Promise<void> => {
+    while (cleanUps.length > 0) await cleanUps.pop()!();
+  };
+
+  try {
+    const db = await openDatabase(settings, log);
+    cleanUps.push(() => db.destroy());
+    const weather = await chooseWeather(settings, log);
+    cleanUps.push(() => weather?.close?.());
+
+    const limits = new RateLimits(settings);
+    const services: Services = { settings, db, now, log, limits, weather };
+    const listener = await listen(
+      createApi(services, options.webRoot),
+      settings.HOST,
+      settings.PORT,
+    );
+    cleanUps.push(listener.close);
+    return { url: listener.url, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

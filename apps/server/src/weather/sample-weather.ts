@@ -1,0 +1,41 @@
+import { compassDegrees, HOUR_MS, RADIANS, type HourlyWeather } from '@cwg/advice';
+import type { RideWeather, WeatherSource } from './weather-source';
+import { wholeHours } from './whole-hours';
+
+const YEAR_HOURS = 365.25 * 24;
+const WARMEST_HOUR_OF_YEAR = 200 * 24;
+
+function sampleHour(lat: number, lon: number, time: number): HourlyWeather {
+  const hour = time / HOUR_MS;
+  const cycle = (hours: number, peak: number): number =>
+    Math.cos((2 * Math.PI * (hour - peak)) / hours);
+  // Weather systems drift east, so neighbouring places get the same weather a little apart.
+  const drift = (hours: number): number => cycle(hours, 2 * lon + lat);
+  const noon = 12 - lon / 15;
+
+  const summer = cycle(YEAR_HOURS, WARMEST_HOUR_OF_YEAR) * Math.sin(lat * RADIANS);
+  const afternoon = cycle(24, noon + 3);
+  const shower = Math.max(0, 0.55 * drift(53) + 0.45 * drift(11));
+  const sun = Math.max(0, cycle(24, noon)) * Math.cos(lat * RADIANS) * (1 + 0.8 * summer);
+  return {
+    time,
+    tempC: 29 - 0.33 * Math.abs(lat) + 10 * summer + 5 * afternoon + 3 * drift(97) - 2 * shower,
+    windKmh: 13 + 7 * drift(41) + 4 * afternoon,
+    windFromDeg: compassDegrees(250 + 80 * drift(71)),
+    precipProbPct: 90 * shower ** 1.5,
+    precipMmH: 7 * Math.max(0, shower - 0.5),
+    humidityPct: 66 - 14 * afternoon + 20 * shower,
+    uvIndex: 9 * sun ** 1.5 * (1 - 0.7 * shower),
+  };
+}
+
+const SAMPLE: RideWeather = {
+  origin: { source: 'sample' },
+  getHourlyPointForecast: (lat, lon, from, to) => ({
+    hours: wholeHours(from, to).map((time) => sampleHour(lat, lon, time)),
+    elevationM: 0,
+  }),
+};
+
+/** Made-up weather for the demo, the same for the same place and hour. Never a fallback. */
+export const sampleWeather: WeatherSource = { forRide: () => Promise.resolve(SAMPLE) };
