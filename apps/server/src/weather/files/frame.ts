@@ -1,4 +1,4 @@
-import type { HourlyWeather } from '@cwg/advice';
+import { compassDegrees, RADIANS, type HourlyWeather } from '@cwg/advice';
 import { TILE_CELLS, TILE_NODES, type TilePosition } from './grid-geometry';
 
 /** The weather at one node. NaN stands for what is unknown. */
@@ -58,7 +58,7 @@ export class Frame {
       time: this.time,
       tempC: this.sample(place, TEMP),
       windKmh: Math.sqrt(east * east + north * north),
-      windFromDeg: ((Math.atan2(-east, -north) * 180) / Math.PI + 360) % 360,
+      windFromDeg: compassDegrees(Math.atan2(-east, -north) / RADIANS),
       precipProbPct: this.sample(place, CHANCE),
       precipMmH: this.sample(place, RAIN),
       humidityPct: Number.isNaN(humidity) ? null : humidity,

@@ -1,3 +1,4 @@
+import { RADIANS } from '@cwg/advice';
 import type { Grid } from '@cwg/grib';
 import { nodeIndex, TILE_CELLS, TILE_NODES, tileOrigin } from './grid-geometry';
 
@@ -52,7 +53,7 @@ export class Patch {
 
   columnKm(y: number): number {
     const lat = Math.min(Math.abs(this.lat(y)), 90);
-    return this.grid.lonStep * KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+    return this.grid.lonStep * KM_PER_DEGREE * Math.cos(lat * RADIANS);
   }
 
   cut(values: Float32Array): Float32Array {

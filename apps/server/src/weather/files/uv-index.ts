@@ -1,3 +1,4 @@
+import { RADIANS } from '@cwg/advice';
 import { getPosition } from 'suncalc';
 
 /** NaN stands for what the files lack. */
@@ -18,7 +19,7 @@ function cloudFactor(cloudPct: number): number {
 
 /** An estimate: Madronich's clear-sky formula (2007), corrected for height and cloud. */
 export function uvIndex(date: Date, lat: number, lon: number, sky: Sky): number {
-  const sunHeight = Math.sin((getPosition(date, lat, lon).altitude * Math.PI) / 180);
+  const sunHeight = Math.sin(getPosition(date, lat, lon).altitude * RADIANS);
   if (sunHeight <= 0) return 0;
   const ozone = (sky.ozoneDobson || TYPICAL_OZONE_DOBSON) / TYPICAL_OZONE_DOBSON;
   const heightFactor = 1 + (0.06 * (sky.heightM || 0)) / 1000;

@@ -1,0 +1,104 @@
+import { symlinkSync } from 'node:fs';
+import { join } from 'node:path';
+import { HOUR_MS } from '@cwg/advice';
+import { hasSamples, readExpected, samplePath } from '@cwg/grib/testing';
+import { describe, expect, test } from 'vitest';
+import { gpxOf } from '../support/gpx';
+import { riderWithRoute } from '../support/rides';
+import { testServer } from '../support/test-server';
+import { tempFolder } from './folder-harness';
+
+const expected = readExpected();
+
+/** A rider whose 20 km route starts on one of the nodes that ecCodes gave values for. */
+async function riderAt(name, node) {
+  const { referenceTime, nodes, values } = expected[name];
+  const server = await testServer({
+    settings: { WEATHER_DIR: samplePath('') },
+    now: referenceTime,
+  });
+  const { lat, lon } = nodes[node];
+  const points = Array.from({ length: 21 }, (_, km) => [
+    lat + km * 0.009,
+    lon > 180 ? lon - 360 : lon,
+  ]);
+  const rider = await riderWithRoute(server, {}, gpxOf(points));
+  const at = (hour) => new Date(Date.parse(referenceTime) + hour * HOUR_MS).toISOString();
+
+  async function forecastAt(hour) {
+    const { status, body } = await rider.forecast({ startAt: at(hour) });
+    expect(status, JSON.stringify(body)).toBe(201);
+    return body;
+  }
+  const valuesOf = (code) =>
+    values
+      .filter((field) => field.code === code && field.endHour < 120)
+      .map(({ endHour, atNodes }) => ({ hour: endHour, value: atNodes[node] }));
+  return { server, rider, at, forecastAt, valuesOf };
+}
+
+const RIDES = [
+  ['gfs-biscay-2025112906.grib2', 0],
+  ['gfs-adriatic-2026013012.grib2', 2],
+];
+
+describe.skipIf(!hasSamples).each(RIDES)('a ride inside %s', (name, node) => {
+  test("gets advice from ecCodes' temperature, with humidity unknown", async () => {
+    const { at, forecastAt, valuesOf } = await riderAt(name, node);
+    const temperatures = valuesOf('0/0/0');
+    expect(temperatures.length).toBeGreaterThan(2);
+    for (const { hour, value } of temperatures) {
+      const { start, samples, weather, recommendation } = await forecastAt(hour);
+      expect(Math.abs(start.tempC - (value - 273.15))).toBeLessThanOrEqual(0.1);
+      expect(new Set(samples.map(({ humidityPct }) => humidityPct))).toEqual(new Set([null]));
+      expect(weather).toEqual({ source: 'files', issuedAt: at(0) });
+      expect(recommendation.items.length).toBeGreaterThan(1);
+    }
+  });
+
+  test("gets rain that adds up to the file's total", async () => {
+    const { rider, forecastAt, valuesOf } = await riderAt(name, node);
+    await rider.post('/trial');
+    const total = valuesOf('0/1/8').at(-1);
+    expect(total.value).toBeGreaterThan(1);
+    let sum = 0;
+    for (let hour = 0; hour < total.hour; hour++) sum += (await forecastAt(hour)).start.precipMmH;
+    // Each hour is rounded, and a rounding dip in the totals counts as a dry hour.
+    expect(Math.abs(sum / total.value - 1)).toBeLessThan(0.02);
+  });
+
+  test('gets a caution once the run is over 24 hours old', async () => {
+    const { server, at, forecastAt } = await riderAt(name, node);
+    const cautionsAt = async (hour) => {
+      server.setNow(at(hour));
+      return (await forecastAt(30)).recommendation.cautions.map(({ kind }) => kind);
+    };
+    expect(await cautionsAt(24)).not.toContain('old-forecast');
+    expect(await cautionsAt(24.1)).toContain('old-forecast');
+  });
+});
+
+test.skipIf(!hasSamples)('a ride off the grid or past the last step spends no quota', async () => {
+  const dir = tempFolder();
+  const [name] = RIDES[1];
+  symlinkSync(samplePath(name), join(dir, name));
+  const server = await testServer({
+    settings: { WEATHER_DIR: dir },
+    now: expected[name].referenceTime,
+  });
+  const southbound = (lat, lon) =>
+    gpxOf([
+      [lat, lon],
+      [lat - 0.1, lon],
+    ]);
+  for (const [gpx, startAt, message] of [
+    [southbound(41.55, 16), server.now(), 'outside the area'],
+    [southbound(43, 16), '2026-02-04T12:00:00Z', 'past the end of the forecast'],
+  ]) {
+    const rider = await riderWithRoute(server, {}, gpx);
+    const before = await rider.remaining();
+    const { status, body } = await rider.forecast({ startAt });
+    expect([status, body.error.message]).toEqual([503, expect.stringContaining(message)]);
+    expect(await rider.remaining()).toBe(before);
+  }
+});
