@@ -32,6 +32,8 @@ export default defineConfig([
     },
     rules: {
       eqeqeq: 'error',
+      // These misread type-only and CommonJS exports; tsc checks the same things.
+      'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },

@@ -21,6 +21,8 @@ export type Feel = z.infer<typeof feelSchema>;
 const causeSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.enum(['cold', 'descent', 'milder']),
+    /** Whose threshold this is: the item's own, or that of the garment it stands in for. */
+    garment: garmentSchema,
     feel: feelSchema,
     belowC: z.number(),
   }),

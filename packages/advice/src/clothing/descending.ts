@@ -28,10 +28,11 @@ export function descentLayers(
     }
     const needs = ladder.slice(0, Math.max(...levels)).map(({ garment, belowC }, index): Need => {
       const own = short.filter((descent) => levelOn(descent) === index + 1);
+      const feel = feelOf(coldest(own.length > 0 ? own : short));
       return {
         garment,
         basis: 'extra',
-        cause: { kind: 'descent', feel: feelOf(coldest(own.length > 0 ? own : short)), belowC },
+        cause: { kind: 'descent', garment, feel, belowC },
         packOnly: true,
         remarkIfKeptOn: { kind: 'descent-only' },
       };

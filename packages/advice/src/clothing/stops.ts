@@ -8,6 +8,21 @@ const SHORTEST_BREAK_MIN = 30;
 const SHORTEST_AWKWARD_BREAK_MIN = 120;
 export const WORTH_CARRYING_MIN = 45;
 
+/** Stays at `level` through each mid-ride break, from one mark to another, that is `pointless`. */
+export function fillBreaks(
+  levels: Levels,
+  level: number,
+  pointless: (from: number, to: number) => boolean,
+): void {
+  let lastOn = -1;
+  levels.forEach((worn, index) => {
+    if (worn < level) return;
+    const isBreak = lastOn >= 0 && lastOn + 1 < index;
+    if (isBreak && pointless(lastOn + 1, index)) levels.fill(level, lastOn + 1, index);
+    lastOn = index;
+  });
+}
+
 /** Keeps a garment on (at `level`) through any mid-ride break too short to be worth it. */
 export function bridgeBreaks(
   timeline: Timeline,
@@ -16,14 +31,7 @@ export function bridgeBreaks(
   level = 1,
 ): void {
   const shortestMin = isAwkward(garment) ? SHORTEST_AWKWARD_BREAK_MIN : SHORTEST_BREAK_MIN;
-  let lastOn = -1;
-  levels.forEach((worn, index) => {
-    if (worn < level) return;
-    if (lastOn >= 0 && timeline.minutesBetween(lastOn + 1, index) < shortestMin) {
-      levels.fill(level, lastOn + 1, index);
-    }
-    lastOn = index;
-  });
+  fillBreaks(levels, level, (from, to) => timeline.minutesBetween(from, to) < shortestMin);
 }
 
 function chooseStops(timeline: Timeline, tracks: readonly Levels[]): number[] {

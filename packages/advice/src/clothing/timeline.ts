@@ -55,6 +55,12 @@ export class Timeline {
         levels[stretch] = Math.max(levels[stretch]!, level);
       }
     });
+    // Nobody strips off at the top of a descent, or stops halfway down it.
+    for (const descent of this.readings.descents) {
+      const stretches = this.stretchesOf(descent);
+      const [first, end] = [stretches[0]!, stretches.at(-1)! + 1];
+      levels.fill(Math.max(...levels.slice(Math.max(0, first - 1), end)), first, end);
+    }
     return levels;
   }
 

@@ -2,6 +2,7 @@ import type { Garment } from '@cwg/contracts';
 import { coldest, feelOf, instantOf, lowest, type Reading } from '../readings/readings';
 import { round } from '../round';
 import type { Layering, Need } from './need';
+import { fillBreaks } from './stops';
 import {
   ARM_WARMERS,
   BASE,
@@ -17,7 +18,22 @@ import {
   TIGHTS,
   type Ladder,
 } from './thresholds';
-import type { Timeline } from './timeline';
+import type { Levels, Timeline } from './timeline';
+
+/** A break that never gets this far past a threshold is the wind turning, not the day warming. */
+const CLEARLY_WARMER_C = 2;
+
+/** The rung that each stretch asks for, without dithering round a threshold. */
+function follow(ladder: Ladder, timeline: Timeline): Levels {
+  const levels = timeline.cover(({ effectiveC }) => levelFor(ladder, effectiveC));
+  const nearly = timeline.cover(({ effectiveC }) =>
+    levelFor(ladder, effectiveC - CLEARLY_WARMER_C),
+  );
+  for (let level = 1; level <= ladder.length; level++) {
+    fillBreaks(levels, level, (from, to) => Math.min(...nearly.slice(from, to)) >= level);
+  }
+  return levels;
+}
 
 /** What the effective temperature asks for, from the coldest reading of the ride. */
 export function warmthLayers(
@@ -37,19 +53,16 @@ export function warmthLayers(
       const remarkIfKeptOn = { kind: 'can-open', at: instantOf(firstFrom(belowC).time) } as const;
       if (index + 1 === top) {
         const packOnly = swings && warmest.effectiveC >= belowC;
-        const cause = { kind: 'cold', feel: low, belowC } as const;
+        const cause = { kind: 'cold', garment, feel: low, belowC } as const;
         return { garment, basis, cause, packOnly, remarkIfKeptOn };
       }
       const fromC = ladder[index + 1]!.belowC;
       const itsTurn = along.find(({ effectiveC }) => effectiveC >= fromC && effectiveC < belowC);
-      const cause = { kind: 'milder', feel: feelOf(itsTurn ?? firstFrom(fromC)), belowC } as const;
+      const feel = feelOf(itsTurn ?? firstFrom(fromC));
+      const cause = { kind: 'milder', garment, feel, belowC } as const;
       return { garment, basis: 'extra', cause, packOnly: true, remarkIfKeptOn };
     });
-    const levels =
-      swings && top > 0
-        ? timeline.cover(({ effectiveC }) => levelFor(ladder, effectiveC))
-        : timeline.steady(top);
-    return { needs, levels };
+    return { needs, levels: swings && top > 0 ? follow(ladder, timeline) : timeline.steady(top) };
   };
 
   const always = (garment: Garment, cause: Need['cause']): Layering => ({
@@ -68,7 +81,7 @@ export function warmthLayers(
       const cause = { kind: 'warm-spell', feel, fromC: ARM_WARMERS.belowC } as const;
       return [always('jersey', cause), climb([ARM_WARMERS], 'extra')];
     }
-    return [always('long-sleeve-jersey', { kind: 'cold', feel: low, belowC: LONG_SLEEVES.belowC })];
+    return [always(LONG_SLEEVES.garment, { kind: 'cold', ...LONG_SLEEVES, feel: low })];
   };
 
   const legs = (): Layering[] => {

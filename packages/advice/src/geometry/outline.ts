@@ -1,5 +1,5 @@
 import type { Course } from '@cwg/contracts';
-import { decode, encode } from '@googlemaps/polyline-codec';
+import polyline from '@mapbox/polyline';
 import simplify from 'simplify-js';
 import { offsetKm, type LatLon } from './sphere';
 
@@ -22,13 +22,13 @@ export function encodeOutline(segments: readonly Course[]): string[][] {
   return flattened.map((pieces) =>
     pieces.map((piece) => {
       const kept = simplify(piece, reachKm * DETAIL, true) as typeof piece;
-      return encode(kept.map(({ place }) => [place.lat, place.lon]));
+      return polyline.encode(kept.map(({ place }) => [place.lat, place.lon]));
     }),
   );
 }
 
 export function decodeOutline(outline: readonly string[][]): LatLon[][][] {
   return outline.map((pieces) =>
-    pieces.map((piece) => decode(piece).map(([lat, lon]) => ({ lat, lon }))),
+    pieces.map((piece) => polyline.decode(piece).map(([lat, lon]) => ({ lat, lon }))),
   );
 }

@@ -9,6 +9,8 @@ const ROLLING = 0.005;
 const CLIMB_PUSH = 0.5;
 const FULL_PUSH_SLOPE = 0.05;
 const STEEPEST_PERMILLE = 250;
+/** Momentum carries a rider over anything shorter, and so over what is left of height noise. */
+const SLOPE_OVER_KM = 0.25;
 
 function powerAt(kmh: number, slope: number): number {
   const speed = kmh / 3.6;
@@ -37,14 +39,15 @@ const SLOWNESS_BY_PERMILLE = Array.from(
 export function flatEquivalentKm(course: Course, untilKm = Infinity): number {
   let total = 0;
   for (const piece of course.pieces) {
-    for (let index = 1; index < piece.length && piece[index]!.km <= untilKm; index++) {
-      const from = piece[index - 1]!;
-      const to = piece[index]!;
+    const road = piece.filter(({ km }) => km <= untilKm);
+    let from = road[0]!;
+    for (const to of road) {
       const km = to.km - from.km;
-      if (km === 0) continue;
+      if (km === 0 || (km < SLOPE_OVER_KM && to !== road.at(-1))) continue;
       const permille = from.eleM === null || to.eleM === null ? 0 : (to.eleM - from.eleM) / km;
       const bounded = Math.max(-STEEPEST_PERMILLE, Math.min(STEEPEST_PERMILLE, permille));
       total += km * SLOWNESS_BY_PERMILLE[Math.round(bounded) + STEEPEST_PERMILLE]!;
+      from = to;
     }
   }
   return total;

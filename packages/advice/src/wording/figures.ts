@@ -85,6 +85,6 @@ export class Figures {
     const time = this.wallClock(instant);
     const start = this.wallClock(startAt);
     const sameDay = time.date() === start.date() && time.month() === start.month();
-    return time.format(`${sameDay ? '' : 'ddd '}${clock24 ? 'HH:mm' : 'h:mm A'}`);
+    return time.format(`${clock24 ? 'HH:mm' : 'h:mm A'}${sameDay ? '' : ' ddd'}`);
   }
 }

@@ -24,7 +24,7 @@ function sentenceFor(remark: Remark, figures: Figures): string {
       return 'Take it instead of the packable vest.';
     case 'easier-way':
       return remark.instead.length > 0
-        ? `Awkward to change by the road. Easier: ${inWords(remark.instead.map(withArticle))}.`
+        ? `Awkward to change by the road. Easier: ${inWords(remark.instead.map(withArticle))} instead.`
         : 'Awkward to change by the road. Easier: wear all the way, and unzip when warm.';
     case 'can-open':
       return `Not worth a stop, but you can open up or do without around ${figures.time(remark.at)}.`;

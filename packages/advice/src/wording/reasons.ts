@@ -1,4 +1,10 @@
-import type { Cause, Feel, Garment, RecommendedItem } from '@cwg/contracts';
+import {
+  GARMENT_SLOTS,
+  type Cause,
+  type Feel,
+  type Garment,
+  type RecommendedItem,
+} from '@cwg/contracts';
 import type { Figures } from './figures';
 
 interface FeelWords {
@@ -26,15 +32,15 @@ const COLD: Partial<Record<Garment, (words: FeelWords) => string>> = {
   'knee-warmers': ({ feels }) => `Knees stiffen with a real-feel of ${feels}`,
   overshoes: ({ feels }) => `Toes go numb first when it feels like ${feels}`,
   'full-gloves': ({ air, airSpeed }) => `Your fingers meet ${airSpeed} of air at ${air}`,
-  'arm-warmers': ({ feels, there }) => `Arms feel ${feels} ${there}`,
-  cap: ({ feels }) => `Under the helmet, for ears that feel ${feels}`,
+  'arm-warmers': ({ feels, there }) => `Bare arms would feel ${feels} ${there}`,
+  cap: ({ feels }) => `Covers your ears, under the helmet, at ${feels} real-feel`,
   'neck-warmer': ({ airSpeed }) => `Seals your collar against ${airSpeed} of cold air`,
 };
 
 const DESCENDING: typeof COLD = {
   'full-gloves': ({ feels, there }) => `Braking fingers feel ${feels} ${there}`,
   'arm-warmers': COLD['arm-warmers'],
-  cap: ({ feels, there }) => `Ears feel ${feels} ${there}`,
+  cap: ({ feels, there }) => `Bare ears would feel ${feels} ${there}`,
 };
 
 function feelWords(feel: Feel, figures: Figures): FeelWords {
@@ -53,20 +59,20 @@ function feelReason(
 ): string {
   switch (cause.kind) {
     case 'cold':
-      return (COLD[item] ?? plainly)(words);
+      return (COLD[cause.garment] ?? plainly)(words);
     case 'descent':
-      return (DESCENDING[item] ?? plainly)(words);
+      return (DESCENDING[cause.garment] ?? plainly)(words);
     case 'milder':
-      return item === 'vest'
+      return cause.garment === 'vest'
         ? `Enough without the jacket at ${words.feels}`
         : `For the in-between, when it feels like ${words.feels}`;
     case 'mild':
-      return item === 'shorts'
-        ? `Mild enough for shorts: the air is ${words.air} at its rawest`
-        : `It never feels colder than ${words.feels}`;
+      return GARMENT_SLOTS[item] === 'legs'
+        ? `Warm enough for shorts in air of ${words.air}`
+        : `Feels like ${words.feels} or more while you pedal`;
     case 'warm-spell':
-      return item === 'shorts'
-        ? `Underneath, for when it feels like ${words.feels}`
+      return GARMENT_SLOTS[item] === 'legs'
+        ? `For the warm part, when it feels like ${words.feels}`
         : `Short sleeves, as it feels like ${words.feels} ${words.there}`;
   }
 }

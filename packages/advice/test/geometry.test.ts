@@ -1,0 +1,229 @@
+import { describe, expect, test } from 'vitest';
+import {
+  advise,
+  decodeOutline,
+  distanceKm,
+  hillFactorOf,
+  hillyDurationMin,
+  HOUR_MS,
+  joinedCourse,
+  layOutRide,
+  nearestOnCourse,
+  surveyTrack,
+  WeatherGap,
+} from '../src';
+import { weatherAt } from '../src/readings/interpolate';
+import { CALM, courseOf, KM_PER_DEGREE, northbound, rideAdvice, through, trackOf } from './support';
+
+const north = (km) => 47 + km / KM_PER_DEGREE;
+const endsOf = (km) => rideAdvice({ km }).segments.map(({ endKm }) => endKm);
+const outAndBack = (km) => [...northbound(km), ...northbound(km).reverse()];
+const SQUARE = [
+  [47, 8],
+  [47.1, 8],
+  [47.1, 8.15],
+  [47, 8.15],
+  [47, 8],
+];
+
+describe('segments', () => {
+  test('are 5 km, and a remainder under 0.5 km joins the last', () => {
+    expect(endsOf(3)).toEqual([3]);
+    expect(endsOf(10)).toEqual([5, 10]);
+    expect(endsOf(10.49)).toEqual([5, 10.49]);
+    expect(endsOf(10.5)).toEqual([5, 10, 10.5]);
+  });
+
+  test('number at most 60, equal past 300 km', () => {
+    expect(endsOf(299).slice(-2)).toEqual([295, 299]);
+    expect(endsOf(300.6)).toHaveLength(60);
+    expect(endsOf(300.6)[0]).toBe(5.01);
+    expect(endsOf(990)[0]).toBe(16.5);
+  });
+
+  test('carry the place and ETA of their end, scaled to the duration', () => {
+    const { segments } = rideAdvice({ km: 12, durationMin: 60 });
+    expect(segments.map(({ etaAt }) => etaAt.slice(11, 19))).toEqual([
+      '09:25:00',
+      '09:50:00',
+      '10:00:00',
+    ]);
+    expect(segments[0]).toMatchObject({ index: 0, startKm: 0, endKm: 5, lon: 8, bearingDeg: 0 });
+    expect(segments[0].lat).toBeCloseTo(north(5), 5);
+  });
+
+  test('in reverse start from the far end and turn a headwind into a tailwind', () => {
+    const { segments, samples } = rideAdvice({ km: 12, direction: 'reverse', windKmh: 20 });
+    expect(segments[0].lat).toBeCloseTo(north(7), 5);
+    expect(segments[0].bearingDeg).toBe(180);
+    expect(samples[0].headwindKmh).toBe(-20);
+  });
+
+  test('that turn round point at their farthest place', () => {
+    const course = courseOf([
+      [47, 8],
+      [north(2), 8],
+      [north(-0.5), 8],
+    ]);
+    expect(rideAdvice({ course }).segments[0].bearingDeg).toBe(0);
+  });
+
+  test('cross the date line the short way', () => {
+    const { segments } = rideAdvice({
+      course: courseOf([
+        [0, 179.95],
+        [0, -179.95],
+      ]),
+    });
+    expect(segments.map(({ bearingDeg }) => bearingDeg)).toEqual([90, 90, 90]);
+    expect(segments[2].endKm).toBeCloseTo(11.12, 2);
+    const further = rideAdvice({
+      course: courseOf([
+        [0, 179.99],
+        [0, -179.9],
+      ]),
+    }).segments[0];
+    expect(further.lon).toBeCloseTo(-179.965, 3);
+  });
+
+  test('take no distance, bearing, height or drawn road from a gap', () => {
+    const layout = layOutRide(
+      courseOf(
+        [
+          [47, 8, 900],
+          [north(2), 8, 900],
+        ],
+        [
+          [north(2), 9, 100],
+          [north(4), 9, 100],
+        ],
+      ),
+    );
+    expect(layout).toMatchObject({ distanceKm: 4, descents: [], hillFactor: 1 });
+    expect(layout.waypoints[1]).toMatchObject({ bearingDeg: 0, terrain: 'plain' });
+    const pieces = decodeOutline(layout.outline)[0];
+    expect(pieces.map((piece) => piece.map(({ lon }) => lon))).toEqual([
+      [8, 8],
+      [9, 9],
+    ]);
+  });
+});
+
+describe('weather', () => {
+  test('is fetched once for places within 2 km', () => {
+    expect(layOutRide(courseOf(northbound(6.99))).stations).toHaveLength(2);
+    expect(layOutRide(courseOf(northbound(7.01))).stations).toHaveLength(3);
+    expect(layOutRide(courseOf(outAndBack(20))).stations).toHaveLength(5);
+  });
+
+  test('is interpolated in time, with the wind turning the short way', () => {
+    const hours = [
+      { ...CALM, time: 0, tempC: 4, windFromDeg: 350 },
+      { ...CALM, time: HOUR_MS, tempC: 8, windFromDeg: 30, humidityPct: null },
+    ];
+    expect(weatherAt(hours, HOUR_MS / 2)).toMatchObject({
+      tempC: 6,
+      windFromDeg: 10,
+      humidityPct: null,
+    });
+  });
+
+  test('that stops before the ride does is an error', () => {
+    const { ride, forecasts } = rideAdvice({ durationMin: 125 });
+    forecasts.at(-1).hours.pop();
+    expect(() => advise(ride, forecasts)).toThrow(WeatherGap);
+  });
+
+  test('is corrected to the route’s height only when both heights are known', () => {
+    const high = courseOf(northbound(10, () => 1400));
+    expect(rideAdvice({ course: high, elevationM: 400 }).start.tempC).toBe(13.5);
+    expect(rideAdvice({ course: high }).start.tempC).toBe(20);
+    const unknown = courseOf(northbound(10, () => NaN));
+    expect(rideAdvice({ course: unknown, elevationM: 400 }).start.tempC).toBe(20);
+  });
+});
+
+describe('hills', () => {
+  const hill = (...corners) => courseOf(northbound(corners.at(-1)[0], through(...corners)));
+  const descentsOf = (...corners) =>
+    layOutRide(hill(...corners)).descents.map(({ km, bottom }) => [
+      Math.round(km),
+      Math.round(bottom.km),
+    ]);
+  const noisy = (km) => 3 * Math.sin(km * 977) + 2 * Math.sin(km * 311);
+
+  test('a descent drops 200 m or more at 4 % or steeper', () => {
+    expect(descentsOf([0, 900], [2, 900], [6, 700], [9, 700])).toEqual([[2, 6]]);
+    expect(descentsOf([0, 900], [2, 900], [6, 701], [9, 701])).toEqual([]);
+    expect(descentsOf([0, 900], [10, 500])).toEqual([[0, 10]]);
+    expect(descentsOf([0, 900], [10, 505])).toEqual([]);
+  });
+
+  test('a steep drop is found inside a long gentle one, and a bump does not split it', () => {
+    expect(descentsOf([0, 1200], [20, 1000], [23, 750], [43, 550])).toEqual([[20, 23]]);
+    expect(descentsOf([0, 900], [2, 750], [2.3, 765], [4, 620])).toEqual([[0, 4]]);
+  });
+
+  test('noise makes no gain and no hills, and a pass keeps its gain', () => {
+    const flat = surveyTrack(trackOf(northbound(40, (km) => 50 + noisy(km))));
+    expect(flat.gainM).toBeLessThan(20);
+    expect(layOutRide(flat.course).descents).toEqual([]);
+    expect(hillFactorOf(flat.course)).toBeLessThan(1.05);
+    const pass = through([0, 500], [12, 1500], [24, 500]);
+    const { gainM } = surveyTrack(trackOf(northbound(24, (km) => pass(km) + noisy(km))));
+    expect(Math.abs(gainM - 1000)).toBeLessThan(50);
+  });
+
+  test('a descent is read at its top, at 50 km/h and no effort, timed by the climbing', () => {
+    const course = hill([0, 500], [12, 1400], [24, 500]);
+    const advice = rideAdvice({ course, tempC: 7, effort: 'hard', durationMin: 100 });
+    expect(advice.core).toEqual(['base-layer', 'long-sleeve-jersey', 'tights', 'vest']);
+    expect(advice.pocketed).toEqual(['cap', 'full-gloves', 'jacket']);
+    expect(advice.item('jacket').cause.feel).toMatchObject({ airSpeedKmh: 50, effectiveC: 1.4 });
+    expect(advice.item('jacket').reason).toMatch(/^Feels like 1 °C on the descent at 10:2\d$/);
+    expect(advice.changes[0].km).toBeCloseTo(12, 0);
+    expect(advice.segments[1].etaAt).toContain('09:41:40');
+  });
+
+  test('a longer duration is offered when climbing adds over 15 %', () => {
+    expect(hillFactorOf(hill([0, 100], [30, 100]))).toBe(1);
+    expect(hillFactorOf(hill([0, 100], [10, 900]))).toBeGreaterThan(2.5);
+    expect(hillyDurationMin(100, 1.15)).toBeNull();
+    expect(hillyDurationMin(100, 1.16)).toBe(120);
+  });
+});
+
+describe('start from here', () => {
+  test('a loop is ridden all the way round from its nearest point, either way', () => {
+    const loop = courseOf(SQUARE);
+    const nearest = nearestOnCourse(loop, { lat: 47.109, lon: 8.05 });
+    expect(nearest.awayKm).toBeCloseTo(1, 1);
+    for (const [direction, bearing] of [
+      ['forward', 90],
+      ['reverse', 270],
+    ]) {
+      const { distanceKm: km, waypoints } = layOutRide(joinedCourse(loop, direction, nearest.km));
+      expect(km).toBeCloseTo(layOutRide(loop).distanceKm, 2);
+      for (const end of [waypoints[0], waypoints.at(-1)]) {
+        expect(distanceKm(end, { lat: 47.1, lon: 8.05 })).toBeLessThan(0.02);
+      }
+      expect(Math.abs(waypoints[0].bearingDeg - bearing)).toBeLessThan(20);
+    }
+  });
+
+  test('another route is ridden from its nearest point to its end', () => {
+    const line = courseOf(northbound(30));
+    const { km } = nearestOnCourse(line, { lat: north(12), lon: 8.01 });
+    expect(layOutRide(joinedCourse(line, 'forward', km)).distanceKm).toBeCloseTo(18, 2);
+    expect(layOutRide(joinedCourse(line, 'reverse', km)).distanceKm).toBeCloseTo(12, 2);
+    expect(joinedCourse(line, 'forward', 30)).toBeNull();
+    expect(joinedCourse(line, 'reverse', 31)).toBeNull();
+  });
+
+  test('on an out-and-back the way out wins', () => {
+    expect(nearestOnCourse(courseOf(outAndBack(10)), { lat: north(3), lon: 8 }).km).toBeCloseTo(
+      3,
+      2,
+    );
+  });
+});
