@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Database } from './database/schema';
 import type { RateLimits } from './http/rate-limits';
+import type { Platforms } from './platforms/platforms';
 import type { Settings } from './settings';
 import type { WeatherSource } from './weather/weather-source';
 
@@ -13,4 +14,5 @@ export interface Services {
   log: Logger;
   limits: RateLimits;
   weather: WeatherSource | null;
+  platforms: Platforms;
 }

@@ -8,13 +8,14 @@ function exists(kind: 'isFile' | 'isDirectory'): (path: string) => boolean {
   return (path) => statSync(path, { throwIfNoEntry: false })?.[kind]() ?? false;
 }
 
+export const KEY_FORMAT = /^[0-9a-f]{64}$/i;
+
 const portRule = 'must be a whole number from 0 to 65535';
+const isOrigin = (value: string): boolean =>
+  /^https?:/.test(value) && URL.canParse(value) && new URL(value).origin === value;
 const origin = z
   .string()
-  .refine(
-    (value) => /^https?:/.test(value) && URL.canParse(value) && new URL(value).origin === value,
-    'must hold origins such as https://rides.example.com, with no path',
-  );
+  .refine(isOrigin, 'must hold origins such as https://rides.example.com, with no path');
 
 const environmentSchema = z.object({
   PORT: z
@@ -38,6 +39,15 @@ const environmentSchema = z.object({
     .pipe(z.array(origin))
     .optional(),
   TRUST_PROXY: z.enum(['true', 'false'], { message: 'must be true or false' }).default('false'),
+  PUBLIC_URL: z
+    .string()
+    .transform((url) => url.replace(/\/$/, ''))
+    .refine(isOrigin, 'must be an origin such as https://rides.example.com, with no path')
+    .optional(),
+  SECRET_KEY: z
+    .string()
+    .regex(KEY_FORMAT, 'must be 64 hex digits, as from `openssl rand -hex 32`')
+    .optional(),
 });
 
 export interface Settings extends z.infer<typeof environmentSchema> {

@@ -3,6 +3,8 @@ import { openDatabase } from './database/open-database';
 import { createApi } from './http/api';
 import { listen, type Listener } from './http/listen';
 import { RateLimits } from './http/rate-limits';
+import { openPlatforms } from './platforms/platforms';
+import { startUpkeep } from './platforms/upkeep';
 import type { Services } from './services';
 import { readSettings, type Environment, type Settings } from './settings';
 import { openFolderWeather } from './weather/files/folder-weather';
@@ -41,15 +43,19 @@ export async function startServer(options: ServerOptions): Promise<Listener> {
     cleanUps.push(() => db.destroy());
     const weather = await chooseWeather(settings, log);
     cleanUps.push(() => weather?.close?.());
+    const publicUrl = (): string => settings.PUBLIC_URL ?? listener.url;
+    const platforms = await openPlatforms(settings, options, publicUrl);
+    cleanUps.push(platforms.close);
 
     const limits = new RateLimits(settings);
-    const services: Services = { settings, db, now, log, limits, weather };
-    const listener = await listen(
+    const services: Services = { settings, db, now, log, limits, weather, platforms };
+    const listener: Listener = await listen(
       createApi(services, options.webRoot),
       settings.HOST,
       settings.PORT,
     );
     cleanUps.push(listener.close);
+    await startUpkeep(services);
     return { url: listener.url, close };
   } catch (error) {
     await close();

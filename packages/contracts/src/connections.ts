@@ -26,7 +26,7 @@ const connectionSchema = z.object({
   lastSyncAt: z.string().nullable(),
   /** Set while a sync runs. `total` is null until the listing is in. */
   progress: z.object({ done: z.number(), total: z.number().nullable() }).nullable(),
-  /** What kept the last sync from finishing, fit to show to a rider. */
+  /** What stopped the last sync, or what it left out, fit to show to a rider. */
   problem: z.string().nullable(),
 });
 export type Connection = z.infer<typeof connectionSchema>;
@@ -57,6 +57,12 @@ export const redeemRequestSchema = z.object({
 export type RedeemRequest = z.infer<typeof redeemRequestSchema>;
 
 export const platformSignInRequestSchema = redeemRequestSchema.merge(deviceSchema);
+
+export const disconnectQuerySchema = z.object({
+  routes: z.enum(['keep', 'delete'], {
+    message: 'Say what to do with the imported routes: routes=keep or routes=delete.',
+  }),
+});
 
 export const syncRequestSchema = z.object({
   /** Sync only connections whose last sync was over 6 hours ago, or did not finish. */

@@ -3,9 +3,10 @@ import { Hono } from 'hono';
 import { jsonBody } from '../http/input';
 import { quotaOf } from '../quota/quota';
 import type { Services } from '../services';
+import { deleteAccount } from './delete-account';
 import { userForPassword } from './password-sign-in';
 import { checkTimeZone, openSession, signedIn, type SignedIn } from './sessions';
-import { changePreferences, deleteUser } from './users';
+import { changePreferences } from './users';
 
 const sessionPatchSchema = deviceSchema.pick({ timeZone: true });
 
@@ -46,7 +47,7 @@ export function accountsApi(services: Services): Hono<SignedIn> {
       return c.json(await changePreferences(db, c.var.rider.user.id, patch));
     })
     .delete('/account', rider, async (c) => {
-      await deleteUser(db, c.var.rider.user.id);
+      await deleteAccount(services, c.var.rider.user.id);
       return c.body(null, 204);
     });
 }

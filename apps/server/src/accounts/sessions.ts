@@ -25,6 +25,10 @@ export function checkTimeZone(timeZone: string): void {
   }
 }
 
+export function signedOut(): ApiError {
+  return new ApiError('unauthorized', 'You are signed out. Sign in again.');
+}
+
 export async function riderFor({ db, now }: Services, tokenHash: string): Promise<Rider> {
   const row = await db
     .selectFrom('sessions')
@@ -46,7 +50,7 @@ export async function riderFor({ db, now }: Services, tokenHash: string): Promis
     ])
     .where('token_hash', '=', tokenHash)
     .executeTakeFirst();
-  if (!row) throw new ApiError('unauthorized', 'You are signed out. Sign in again.');
+  if (!row) throw signedOut();
 
   const { id, email, createdAt, deviceId, timeZone, weekEndsAt, forecastsUsed } = row;
   return {

@@ -1,7 +1,7 @@
 import { DEFAULT_PREFERENCES, type Preferences, type Units } from '@cwg/contracts';
 import { randomUUID } from 'node:crypto';
-import { dropDeletedPages } from '../database/open-database';
-import { instant, type Database } from '../database/schema';
+import { instant, type Database, type Tables } from '../database/schema';
+import { signedOut } from './sessions';
 
 interface NewUser {
   login: { email: string; passwordHash: string } | null;
@@ -29,26 +29,35 @@ export async function createUser(
   return created?.id;
 }
 
+/**
+ * Opens a transaction on a user's row. Reading by a write locks it on both databases, so
+ * concurrent changes to one account take turns.
+ */
+export function lockUser(
+  trx: Database,
+  userId: string,
+): Promise<Pick<Tables['users'], 'email' | 'preferences'>> {
+  return trx
+    .updateTable('users')
+    .where('id', '=', userId)
+    .set((row) => ({ preferences: row.ref('preferences') }))
+    .returning(['email', 'preferences'])
+    .executeTakeFirstOrThrow(signedOut);
+}
+
 export function changePreferences(
   db: Database,
   userId: string,
   patch: Partial<Preferences>,
 ): Promise<Preferences> {
   return db.transaction().execute(async (trx) => {
-    const user = trx.updateTable('users').where('id', '=', userId);
-    // Reading by a write locks the row on both databases, so concurrent patches all count.
-    const stored = await user
-      .set((row) => ({ preferences: row.ref('preferences') }))
-      .returning('preferences')
-      .executeTakeFirstOrThrow();
+    const stored = await lockUser(trx, userId);
     const preferences = { ...(JSON.parse(stored.preferences) as Preferences), ...patch };
-    await user.set({ preferences: JSON.stringify(preferences) }).execute();
+    await trx
+      .updateTable('users')
+      .where('id', '=', userId)
+      .set({ preferences: JSON.stringify(preferences) })
+      .execute();
     return preferences;
   });
-}
-
-/** Every table that holds something of a user's cascades from this row. */
-export async function deleteUser(db: Database, userId: string): Promise<void> {
-  await db.deleteFrom('users').where('id', '=', userId).execute();
-  await dropDeletedPages(db);
 }

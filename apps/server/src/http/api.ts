@@ -6,6 +6,7 @@ import { secureHeaders } from 'hono/secure-headers';
 import { accountsApi } from '../accounts/accounts-api';
 import { billingApi } from '../billing/billing-api';
 import { forecastsApi } from '../forecasts/forecasts-api';
+import { platformsApi } from '../platforms/platforms-api';
 import { routesApi } from '../routes/routes-api';
 import type { Services } from '../services';
 import { ApiError } from './api-error';
@@ -49,6 +50,7 @@ export function createApi(services: Services, webRoot: string | undefined): Hono
   api.get('/health', (c) => c.json({ status: 'ok' }));
   api.route('/', accountsApi(services));
   api.route('/', billingApi(services));
+  api.route('/', platformsApi(services));
   api.route('/routes', routesApi(services));
   api.route('/forecasts', forecastsApi(services));
 

@@ -15,6 +15,9 @@ export const LIMITS = {
   signUp: { points: 300, duration: HOUR_S, what: 'new accounts', inDemo: false },
   import: { points: 600, duration: HOUR_S, what: 'imports', inDemo: false },
   forecast: { points: 1200, duration: HOUR_S, what: 'forecasts', inDemo: false },
+  authorize: { points: 600, duration: HOUR_S, what: 'connection attempts', inDemo: false },
+  /** A platform's allowance is shared by all riders, so one must not be able to spend it. */
+  sync: { points: 60, duration: HOUR_S, what: 'syncs', inDemo: false },
 };
 type LimitName = keyof typeof LIMITS;
 

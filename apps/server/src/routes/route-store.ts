@@ -114,7 +114,25 @@ export async function listRoutes(
   return { routes: rows.map(toRoute), nextCursor };
 }
 
+/** Leaves a nameless row with no geometry, by which a sync knows the route. Needs a transaction. */
+export async function softDeleteRoute(
+  trx: Database,
+  id: string,
+  now: number,
+  by: 'rider' | 'platform',
+): Promise<void> {
+  await trx
+    .updateTable('routes')
+    .set({ name: '', deleted_at: instant(now), ...(by === 'rider' && { dismissed: 1 }) })
+    .where('id', '=', id)
+    .execute();
+  await dropGeometry(trx, id);
+}
+
 export async function deleteRoute(db: Database, userId: string, id: string): Promise<void> {
-  const route = await ownRoute(db, userId, id).select('id').executeTakeFirstOrThrow(routeNotFound);
-  await db.deleteFrom('routes').where('id', '=', route.id).execute();
+  const { source } = await ownRoute(db, userId, id)
+    .select('source')
+    .executeTakeFirstOrThrow(routeNotFound);
+  if (source === 'gpx') await db.deleteFrom('routes').where('id', '=', id).execute();
+  else await db.transaction().execute((trx) => softDeleteRoute(trx, id, Date.now(), 'rider'));
 }

@@ -1,0 +1,96 @@
+import type { Track } from '@cwg/advice';
+import type { Visibility } from '@cwg/contracts';
+import type { z } from 'zod';
+import type { PlatformError } from '../platform-error';
+
+/** Reads a piece of a platform's reply. */
+export type Reader<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
+
+/** Our registration with a platform, from the settings. */
+export interface Client {
+  clientId: string;
+  clientSecret: string;
+  authUrl: string;
+  apiUrl: string;
+}
+
+export interface Tokens {
+  access: string;
+  refresh: string | null;
+  /** Epoch milliseconds. */
+  expiresAt: number | null;
+}
+
+export type Grant =
+  | { grant_type: 'authorization_code'; code: string; redirect_uri: string }
+  | { grant_type: 'refresh_token'; refresh_token: string };
+
+export interface PlatformRequest {
+  method: 'GET' | 'POST' | 'DELETE';
+  url: string;
+  bearer?: string;
+  basic?: Client;
+  accept?: string;
+  form?: Record<string, string>;
+  json?: Record<string, string>;
+}
+
+export interface Refusal {
+  status: number;
+  headers: Headers;
+  body: unknown;
+}
+
+/** A platform's API as one athlete. A target is a path under the base URL, or a link from a reply. */
+export interface AthleteApi {
+  athleteId: string;
+  json<Value>(target: string, reader: Reader<Value>): Promise<Value>;
+  gpx(target: string): Promise<Track>;
+}
+
+export interface ListedRoute {
+  externalId: string;
+  name: string;
+  visibility: Visibility;
+  /** Changes whenever the geometry may have. */
+  version: string;
+  /** Null when the detail shows that the route is not for cycling. */
+  fetchTrack(api: AthleteApi): Promise<Track | null>;
+}
+
+export interface ListedRide {
+  externalId: string;
+  routeExternalId?: string | null;
+  visibility: Visibility;
+  /** Epoch milliseconds. */
+  startedAt: number;
+  movingS: number;
+  distanceM: number;
+}
+
+export interface Listing<Item> {
+  pages(api: AthleteApi): AsyncIterable<unknown[]>;
+  /** Gives null for what we do not import: other sports and indoor rides. */
+  item: Reader<Item | null>;
+  /** What the granted scopes allow. Left out where the platform has no narrower scope. */
+  access?(scopes: string[]): 'all' | 'shared' | 'none';
+}
+
+/** All that differs from one platform to the next. */
+export interface PlatformAdapter {
+  /** Names the platform in the API and, in capitals, in its settings. */
+  id: string;
+  name: string;
+  defaults: Pick<Client, 'authUrl' | 'apiUrl'>;
+  authorize: { path: string; params: Record<string, string> };
+  tokenRequest(client: Client, grant: Grant): PlatformRequest;
+  /** Finds the athlete's id in the reply to a code. */
+  athleteId: Reader<string>;
+  revokeRequest(client: Client, tokens: Tokens): PlatformRequest;
+  /** The media type of its JSON, where that is not `application/json`. */
+  accept?: string;
+  routes: Listing<ListedRoute>;
+  rides: Listing<ListedRide>;
+  /** Reads a refusal whose status alone would mislead. */
+  diagnose?(refusal: Refusal, now: number): PlatformError | undefined;
+}

@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import { PlatformError } from '../platform-error';
+import type { AthleteApi, ListedRide, ListedRoute, PlatformAdapter, Refusal } from './adapter';
+import { amount, id, name, only, time } from './shapes';
+
+const DAY_MS = 24 * 3_600_000;
+/** Ride, gravel, mountain bike and e-mountain bike. */
+const CYCLING_ROUTES = [1, 6, 7, 8];
+const OUTDOOR_RIDES = [
+  'Ride',
+  'GravelRide',
+  'MountainBikeRide',
+  'EBikeRide',
+  'EMountainBikeRide',
+  'Handcycle',
+  'Velomobile',
+];
+
+/** Ids of 19 digits do not survive JSON as numbers, so they also come as text. */
+const identity = z.union([
+  z.object({ id_str: id }).transform((item) => item.id_str),
+  z.object({ id }).transform((item) => item.id),
+]);
+const identified = z.preprocess(
+  (item) => ({ ...Object(item), id: identity.safeParse(item).data }),
+  z.unknown(),
+);
+const visibility = z
+  .unknown()
+  .transform((hidden) => (hidden === false ? ('public' as const) : ('private' as const)));
+
+/** A short page need not be the last, so only an empty one ends the list. */
+async function* numberedPages(api: AthleteApi, path: string): AsyncIterable<unknown[]> {
+  for (let page = 1; ; page++) {
+    const items = await api.json(`${path}?page=${page}&per_page=200`, z.array(identified));
+    if (items.length === 0) return;
+    yield items;
+  }
+}
+
+const route = z
+  .object({ id, name, private: visibility, updated_at: z.string() })
+  .transform((item): ListedRoute => ({
+    externalId: item.id,
+    name: item.name,
+    visibility: item.private,
+    version: item.updated_at,
+    fetchTrack: (api) => api.gpx(`/routes/${item.id}/export_gpx`),
+  }));
+
+const ride = z
+  .object({ id, private: visibility, start_date: time, moving_time: amount, distance: amount })
+  .transform((item): ListedRide => ({
+    externalId: item.id,
+    visibility: item.private,
+    startedAt: item.start_date,
+    movingS: item.moving_time ?? 0,
+    distanceM: item.distance ?? 0,
+  }));
+
+const errorBody = z.object({
+  errors: z.array(z.object({ resource: z.unknown(), code: z.unknown() })),
+});
+
+function dayIsSpent(headers: Headers, prefix: string): boolean {
+  const daily = (suffix: string): number => Number(headers.get(prefix + suffix)?.split(',')[1]);
+  return daily('-Usage') >= daily('-Limit');
+}
+
+function diagnose({ status, headers, body }: Refusal, now: number): PlatformError | undefined {
+  const [first] = errorBody.safeParse(body).data?.errors ?? [];
+  if (first?.resource === 'Application' && status !== 429) {
+    return new PlatformError('failed', 'our application was refused');
+  }
+  if (status === 401 && first?.code === 'missing') {
+    return new PlatformError('forbidden', 'scope missing');
+  }
+  if (status === 400 && first?.code === 'invalid') {
+    return new PlatformError('unauthorized', 'code or refresh token refused');
+  }
+  if (status === 429 && ['X-RateLimit', 'X-ReadRateLimit'].some((h) => dayIsSpent(headers, h))) {
+    return new PlatformError('rate_limited', 'daily limit', now - (now % DAY_MS) + DAY_MS);
+  }
+  return undefined;
+}
+
+export const strava: PlatformAdapter = {
+  id: 'strava',
+  name: 'Strava',
+  defaults: { authUrl: 'https://www.strava.com', apiUrl: 'https://www.strava.com/api/v3' },
+  authorize: {
+    path: '/oauth/authorize',
+    // Forced, so that reconnecting lets the rider tick other boxes.
+    params: { scope: 'read,read_all,activity:read,activity:read_all', approval_prompt: 'force' },
+  },
+  tokenRequest: (client, grant) => ({
+    method: 'POST',
+    url: `${client.authUrl}/oauth/token`,
+    form: { ...grant, client_id: client.clientId, client_secret: client.clientSecret },
+  }),
+  athleteId: z.object({ athlete: identity }).transform((reply) => reply.athlete),
+  revokeRequest: (client, tokens) => ({
+    method: 'POST',
+    url: `${client.authUrl}/oauth/revoke`,
+    basic: client,
+    form: { token: tokens.refresh ?? tokens.access },
+  }),
+  routes: {
+    pages: (api) => numberedPages(api, `/athletes/${api.athleteId}/routes`),
+    item: only(
+      z.object({ type: z.number() }).transform(({ type }) => CYCLING_ROUTES.includes(type)),
+      route,
+    ),
+    access: (scopes) => (scopes.includes('read_all') ? 'all' : 'shared'),
+  },
+  rides: {
+    pages: (api) => numberedPages(api, '/athlete/activities'),
+    item: only(
+      z
+        .object({ sport_type: z.string(), trainer: z.unknown() })
+        .transform((item) => OUTDOOR_RIDES.includes(item.sport_type) && !item.trainer),
+      ride,
+    ),
+    access(scopes) {
+      if (scopes.includes('activity:read_all')) return 'all';
+      return scopes.includes('activity:read') ? 'shared' : 'none';
+    },
+  },
+  diagnose,
+};

@@ -1,0 +1,78 @@
+import type { Updateable } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { instant, type Database } from '../../database/schema';
+import type { Services } from '../../services';
+import type { ConnectionRow } from '../connections';
+
+/** Renewed before each call to a platform, and well over the longest that one may take. */
+export const LEASE_MS = 45_000;
+
+export type ConnectionPatch = Updateable<ConnectionRow>;
+
+/** The connection was removed or renewed, or another server took its sync over. */
+export class LeaseLost extends Error {}
+
+/**
+ * The right to sync one connection and to refresh its tokens. It is held in the database, so it
+ * binds every server, and it runs out by itself when its holder dies.
+ */
+export class Lease {
+  private constructor(
+    private readonly services: Services,
+    /** As it was when the lease began. */
+    readonly connection: ConnectionRow,
+  ) {}
+
+  /** Null while another sync runs, or a platform's rate limit lasts. */
+  static async take(services: Services, id: string, ifDue: boolean): Promise<Lease | null> {
+    const now = services.now();
+    const waits = ['lease_until', 'resume_at', ...(ifDue ? (['due_at'] as const) : [])] as const;
+    const connection = await services.db
+      .updateTable('connections')
+      .set({
+        lease_id: randomUUID(),
+        lease_until: instant(now + LEASE_MS),
+        // Until the sync says otherwise it is unfinished, and to be resumed if this server dies.
+        due_at: null,
+        resume_at: instant(now),
+        problem: null,
+        progress_done: 0,
+        progress_total: null,
+      })
+      .where('id', '=', id)
+      .where('status', '=', 'connected')
+      .where((eb) =>
+        eb.and(waits.map((until) => eb(until, 'is', null).or(until, '<=', instant(now)))),
+      )
+      .returningAll()
+      .executeTakeFirst();
+    return connection ? new Lease(services, connection) : null;
+  }
+
+  private async update(db: Database, patch: ConnectionPatch): Promise<boolean> {
+    const { numUpdatedRows } = await db
+      .updateTable('connections')
+      .set(patch)
+      .where('id', '=', this.connection.id)
+      .where('lease_id', '=', this.connection.lease_id)
+      .executeTakeFirst();
+    return numUpdatedRows > 0n;
+  }
+
+  async renew(patch: ConnectionPatch = {}, db = this.services.db): Promise<void> {
+    const lease_until = instant(this.services.now() + LEASE_MS);
+    if (!(await this.update(db, { ...patch, lease_until }))) throw new LeaseLost();
+  }
+
+  /** Renewing locks the connection's row, so nothing is written after a disconnect. */
+  write(work: (trx: Database) => Promise<unknown>): Promise<void> {
+    return this.services.db.transaction().execute(async (trx) => {
+      await this.renew({}, trx);
+      await work(trx);
+    });
+  }
+
+  async release(patch: ConnectionPatch): Promise<void> {
+    await this.update(this.services.db, { ...patch, lease_id: null, lease_until: null });
+  }
+}
