@@ -70,8 +70,9 @@ export interface ListedRide {
 
 export interface Listing<Item> {
   pages(api: AthleteApi): AsyncIterable<unknown[]>;
-  /** Gives null for what we do not import: other sports and indoor rides. */
-  item: Reader<Item | null>;
+  /** False for what we do not import, whose other fields then do not matter. */
+  wanted: Reader<boolean>;
+  item: Reader<Item>;
   /** What the granted scopes allow. Left out where the platform has no narrower scope. */
   access?(scopes: string[]): 'all' | 'shared' | 'none';
 }

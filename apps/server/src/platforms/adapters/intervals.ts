@@ -2,7 +2,7 @@ import type { Track } from '@cwg/advice';
 import { z } from 'zod';
 import { isFault } from '../platform-error';
 import type { AthleteApi, ListedRide, ListedRoute, PlatformAdapter } from './adapter';
-import { amount, id, latitude, longitude, name, only, time, toTrack } from './shapes';
+import { amount, id, latitude, longitude, name, time, toTrack } from './shapes';
 
 const OUTDOOR_RIDES = [
   'Ride',
@@ -93,23 +93,19 @@ export const intervals: PlatformAdapter = {
   }),
   routes: {
     pages: (api) => onePage(api, '/athlete/0/routes'),
-    item: only(
-      z
-        .object({ most_recent_type: sport, replaced_by_route_id: z.unknown() })
-        .transform((item) => item.most_recent_type && !item.replaced_by_route_id),
-      route,
-    ),
+    wanted: z
+      .object({ most_recent_type: sport, replaced_by_route_id: z.unknown() })
+      .transform((item) => item.most_recent_type && !item.replaced_by_route_id),
+    item: route,
     access,
   },
   rides: {
     pages: (api) => onePage(api, `/athlete/0/activities?oldest=2000-01-01&fields=${RIDE_FIELDS}`),
     // Rides that came from Strava are stubs with no type.
-    item: only(
-      z
-        .object({ type: sport, trainer: z.unknown() })
-        .transform((item) => item.type && !item.trainer),
-      ride,
-    ),
+    wanted: z
+      .object({ type: sport, trainer: z.unknown() })
+      .transform((item) => item.type && !item.trainer),
+    item: ride,
     access,
   },
 };

@@ -9,7 +9,6 @@ import {
   latitude,
   longitude,
   name,
-  only,
   time,
   toTrack,
 } from './shapes';
@@ -33,12 +32,10 @@ const page = z
 function tours<Item>(type: 'tour_planned' | 'tour_recorded', item: Reader<Item>): Listing<Item> {
   return {
     pages: (api) => followLinks(api, `/users/${api.athleteId}/tours/?type=${type}&limit=100`, page),
-    item: only(
-      z
-        .object({ type: z.string(), sport: z.string() })
-        .transform((tour) => tour.type === type && CYCLING.test(tour.sport)),
-      item,
-    ),
+    wanted: z
+      .object({ type: z.string(), sport: z.string() })
+      .transform((tour) => tour.type === type && CYCLING.test(tour.sport)),
+    item,
   };
 }
 

@@ -9,7 +9,6 @@ import {
   latitude,
   longitude,
   name,
-  only,
   time,
   toTrack,
 } from './shapes';
@@ -99,10 +98,8 @@ export const rideWithGps: PlatformAdapter = {
   }),
   routes: {
     pages: (api) => pages(api, 'routes'),
-    item: only(
-      z.object({ archived: z.unknown() }).transform((item) => !item.archived),
-      route,
-    ),
+    wanted: z.object({ archived: z.unknown() }).transform((item) => !item.archived),
+    item: route,
   },
-  rides: { pages: (api) => pages(api, 'trips'), item: only(isOutdoorRide, ride) },
+  rides: { pages: (api) => pages(api, 'trips'), wanted: isOutdoorRide, item: ride },
 };

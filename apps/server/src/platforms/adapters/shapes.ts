@@ -19,11 +19,6 @@ export const longitude = z.number().min(-180).max(180);
 /** Devices write values such as −32768 for "no height". */
 export const height = z.number().min(-1000).max(9000).catch(NaN);
 
-/** Reads an item only if `wanted` fits it, so that other sports' fields cannot fail a listing. */
-export function only<Item>(wanted: Reader<boolean>, item: Reader<Item>): Reader<Item | null> {
-  return z.union([wanted.refine((yes) => !yes).transform(() => null), item]);
-}
-
 export function toTrack(points: [lat: number, lon: number, eleM: number][]): Track {
   const track = new Track();
   for (const point of points) track.add(...point);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { PlatformError } from '../platform-error';
 import type { AthleteApi, ListedRide, ListedRoute, PlatformAdapter, Refusal } from './adapter';
-import { amount, id, name, only, time } from './shapes';
+import { amount, id, name, time } from './shapes';
 
 const DAY_MS = 24 * 3_600_000;
 /** Ride, gravel, mountain bike and e-mountain bike. */
@@ -107,20 +107,16 @@ export const strava: PlatformAdapter = {
   }),
   routes: {
     pages: (api) => numberedPages(api, `/athletes/${api.athleteId}/routes`),
-    item: only(
-      z.object({ type: z.number() }).transform(({ type }) => CYCLING_ROUTES.includes(type)),
-      route,
-    ),
+    wanted: z.object({ type: z.number() }).transform(({ type }) => CYCLING_ROUTES.includes(type)),
+    item: route,
     access: (scopes) => (scopes.includes('read_all') ? 'all' : 'shared'),
   },
   rides: {
     pages: (api) => numberedPages(api, '/athlete/activities'),
-    item: only(
-      z
-        .object({ sport_type: z.string(), trainer: z.unknown() })
-        .transform((item) => OUTDOOR_RIDES.includes(item.sport_type) && !item.trainer),
-      ride,
-    ),
+    wanted: z
+      .object({ sport_type: z.string(), trainer: z.unknown() })
+      .transform((item) => OUTDOOR_RIDES.includes(item.sport_type) && !item.trainer),
+    item: ride,
     access(scopes) {
       if (scopes.includes('activity:read_all')) return 'all';
       return scopes.includes('activity:read') ? 'shared' : 'none';

@@ -29,9 +29,11 @@ export async function readListing<Item extends { externalId: string; visibility:
         throw new PlatformError('failed', 'listing too long');
       }
       for (const entry of page) {
-        const { success, data: item } = listing.item.safeParse(entry);
-        if (!success) listed.error ??= new PlatformError('failed', 'unreadable item in a listing');
-        if (item && (access === 'all' || item.visibility !== 'private')) {
+        const { data: wanted } = listing.wanted.safeParse(entry);
+        if (wanted === false) continue;
+        const item = wanted && listing.item.safeParse(entry).data;
+        if (!item) listed.error ??= new PlatformError('failed', 'unreadable item in a listing');
+        else if (access === 'all' || item.visibility !== 'private') {
           listed.items.set(item.externalId, item);
         }
       }
