@@ -1,7 +1,7 @@
 export { advise, wordAdvice, type Advice } from './advise';
 export { startsInPocket } from './clothing/kit';
 export { isWet } from './clothing/rain';
-export { RAIN } from './clothing/thresholds';
+export { RAIN, SUN } from './clothing/thresholds';
 export { facing, lastPoint, surveyTrack } from './geometry/course';
 export { isLoop, nearestOnCourse, joinedCourse } from './geometry/joining';
 export { hillFactorOf, layOutRide, type RideLayout } from './geometry/layout';

@@ -67,7 +67,11 @@ export function routesApi(services: Services): Hono<SignedIn> {
       return c.json(await listRoutes(db, c.var.rider.user.id, page));
     })
     .get('/:id', async (c) => {
-      const row = await ownRoute(db, c.var.rider.user.id, c.req.param('id'))
+      const route = ownRoute(db, c.var.rider.user.id, c.req.param('id'));
+      if (c.req.query('points') === 'false') {
+        return c.json(toRoute(await route.selectAll().executeTakeFirstOrThrow(routeNotFound)));
+      }
+      const row = await route
         .innerJoin('route_tracks', 'route_id', 'id')
         .selectAll('routes')
         .select(['piece_starts', 'points'])

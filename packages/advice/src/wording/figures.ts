@@ -80,11 +80,15 @@ export class Figures {
     return moment.utc(time + this.style.utcOffsetMin(time) * MINUTE_MS);
   }
 
+  clockTime(instant: string): string {
+    return this.wallClock(instant).format(this.style.clock24 ? 'HH:mm' : 'h:mm A');
+  }
+
+  /** A time of the ride, with its weekday if that is not the start's. */
   time(instant: string): string {
-    const { clock24, startAt = instant } = this.style;
     const time = this.wallClock(instant);
-    const start = this.wallClock(startAt);
+    const start = this.wallClock(this.style.startAt ?? instant);
     const sameDay = time.date() === start.date() && time.month() === start.month();
-    return time.format(`${clock24 ? 'HH:mm' : 'h:mm A'}${sameDay ? '' : ' ddd'}`);
+    return sameDay ? this.clockTime(instant) : `${this.clockTime(instant)} ${time.format('ddd')}`;
   }
 }

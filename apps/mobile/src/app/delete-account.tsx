@@ -1,0 +1,1 @@
+export { DeleteAccountScreen as default } from '@/features/session/presentation/delete-account-screen';

@@ -1,0 +1,54 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { fonts, radius, space, TOUCH_TARGET, useColors } from '@/theme/theme';
+import { Copy } from './copy';
+import { Column, fill } from './layout';
+
+export function useInputLook(): TextStyle {
+  const { card, edge, text } = useColors();
+  return {
+    minHeight: TOUCH_TARGET + space.xs,
+    paddingLeft: space.m,
+    paddingRight: space.m,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: edge,
+    backgroundColor: card,
+    color: text,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+  };
+}
+
+export function Problem({ children }: { children: string | null | undefined }): ReactNode {
+  if (!children) return null;
+  return (
+    <Copy kind="small" tone="danger" role="alert">
+      {children}
+    </Copy>
+  );
+}
+
+interface FieldProps extends TextInputProps {
+  label: string;
+  problem?: string;
+  grow?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, problem, grow, ...input }: FieldProps): ReactNode {
+  const look = useInputLook();
+  const { danger } = useColors();
+  return (
+    <Column gap="xs" style={grow && fill}>
+      <Copy kind="smallStrong">{label}</Copy>
+      <TextInput
+        aria-label={label}
+        autoCorrect={false}
+        style={[look, problem !== undefined && { borderColor: danger }]}
+        {...input}
+      />
+      <Problem>{problem}</Problem>
+    </Column>
+  );
+}

@@ -1,0 +1,16 @@
+export { Action, TapRow } from './actions';
+export { Choice } from './choice';
+export { Copy, Hint } from './copy';
+export { Field, Problem } from './field';
+export { GarmentGlyph } from './garment-glyph';
+export { Icon } from './icon';
+export { ItemPage } from './item-page';
+export { Card, Column, Fact, fill, Overline, Row, RowsCard, Section, useCardWidth } from './layout';
+export { Awaiting, Notice, Spinner, Tag, Trouble } from './notice';
+export { ListPage, MoreAction, Page } from './page';
+export { TimeField } from './time-field';
+export { announce, Toasts } from './toasts';
+export { CheckRow, SwitchLine } from './toggles';
+export { useLoaded } from './use-loaded';
+export { useNow } from './use-now';
+export { useTask } from './use-task';

@@ -1,0 +1,99 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
+import { MAX_CONTENT_WIDTH, radius, space, useColors } from '@/theme/theme';
+import { Copy } from './copy';
+
+interface GroupProps extends ViewProps {
+  gap?: keyof typeof space;
+}
+
+export function Column({ gap = 's', style, ...rest }: GroupProps): ReactNode {
+  return <View style={[{ gap: space[gap] }, style]} {...rest} />;
+}
+
+interface RowProps extends GroupProps {
+  /** Lets large text push things onto a new line. */
+  wrap?: boolean;
+  spread?: boolean;
+}
+
+export function Row({ gap = 's', wrap, spread, style, ...rest }: RowProps): ReactNode {
+  return (
+    <View
+      style={[styles.row, { gap: space[gap] }, wrap && styles.wrap, spread && styles.spread, style]}
+      {...rest}
+    />
+  );
+}
+
+export function Card({ gap = 'm', style, ...rest }: GroupProps): ReactNode {
+  const { card, line } = useColors();
+  const look = { backgroundColor: card, borderColor: line, gap: space[gap] };
+  return <View style={[styles.card, look, style]} {...rest} />;
+}
+
+/** A card of rows that reach its edges, with a rule between them. */
+export function RowsCard({ children }: { children: ReactNode }): ReactNode {
+  const rule = { borderTopWidth: 1, borderColor: useColors().line };
+  return (
+    <Card style={styles.rows}>
+      {Children.toArray(children).map((row, index) => (
+        <View key={(row as { key: string }).key} style={index > 0 && rule}>
+          {row}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function Overline({ children }: { children: string }): ReactNode {
+  return (
+    <Copy kind="overline" tone="quiet" role="heading" aria-level={2}>
+      {children}
+    </Copy>
+  );
+}
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Column>
+      <Overline>{title}</Overline>
+      {children}
+    </Column>
+  );
+}
+
+/** A name and its value on one line, or on two when the text is large. */
+export function Fact({
+  name,
+  value,
+  strong,
+}: {
+  name: string;
+  value: string;
+  strong?: boolean;
+}): ReactNode {
+  return (
+    <Row spread wrap gap="xs">
+      <Copy kind={strong ? 'smallStrong' : 'small'} tone={strong ? 'text' : 'quiet'}>
+        {name}
+      </Copy>
+      <Copy kind={strong ? 'smallStrong' : 'small'}>{value}</Copy>
+    </Row>
+  );
+}
+
+/** The room inside a card on a page, known before layout so that drawings appear at once. */
+export function useCardWidth(): number {
+  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 4 * space.l - 2;
+}
+
+export const fill = { flex: 1 } as const;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  card: { borderWidth: 1, borderRadius: radius.card, padding: space.l },
+  rows: { padding: 0, gap: 0, overflow: 'hidden' },
+});

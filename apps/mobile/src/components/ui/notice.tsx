@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { strings } from '@/localization/strings';
+import { radius, space, useColors } from '@/theme/theme';
+import { Action } from './actions';
+import { Copy } from './copy';
+import { Icon } from './icon';
+import { Column, fill, Row } from './layout';
+import { useTask } from './use-task';
+
+interface NoticeProps {
+  children: string;
+  /** Asks for the rider's attention, and is read out when it appears. */
+  warn?: boolean;
+  action?: { label: string; onPress(): unknown };
+}
+
+function NoticeAction({ label, onPress }: NonNullable<NoticeProps['action']>): ReactNode {
+  const task = useTask(async () => onPress());
+  return <Action look="outline" label={label} busy={task.busy} onPress={task.run} />;
+}
+
+export function Notice({ children, warn, action }: NoticeProps): ReactNode {
+  const { accent, accentWell, quiet, well } = useColors();
+  return (
+    <Column style={[styles.notice, { backgroundColor: warn ? accentWell : well }]}>
+      <Row gap="m">
+        <Icon name={warn ? 'caution' : 'info'} size={20} color={warn ? accent : quiet} />
+        <Copy kind="small" style={fill} role={warn ? 'alert' : undefined}>
+          {children}
+        </Copy>
+      </Row>
+      {action && <NoticeAction {...action} />}
+    </Column>
+  );
+}
+
+interface TroubleProps {
+  failure: { code: string; message: string } | null;
+  /** Saved data is on screen all the same. */
+  showingSaved?: boolean;
+  onRetry(): unknown;
+}
+
+/** A failed load, with its retry. */
+export function Trouble({ failure, showingSaved, onRetry }: TroubleProps): ReactNode {
+  if (!failure) return null;
+  const offline = showingSaved && failure.code === 'offline';
+  return (
+    <Notice warn={!offline} action={{ label: strings.common.retry, onPress: onRetry }}>
+      {offline ? strings.common.offline : failure.message}
+    </Notice>
+  );
+}
+
+export function Spinner(): ReactNode {
+  const { quiet } = useColors();
+  return (
+    <ActivityIndicator aria-label={strings.common.loading} color={quiet} style={styles.spinner} />
+  );
+}
+
+/** What shows while there is nothing to show: a spinner, or why not. */
+export function Awaiting(props: Omit<TroubleProps, 'showingSaved'>): ReactNode {
+  return props.failure ? <Trouble {...props} /> : <Spinner />;
+}
+
+export function Tag({ children, warm }: { children: string; warm?: boolean }): ReactNode {
+  const { accentWell, well } = useColors();
+  return (
+    <View style={[styles.tag, { backgroundColor: warm ? accentWell : well }]}>
+      <Copy kind="smallStrong" tone={warm ? 'accent' : 'quiet'}>
+        {children}
+      </Copy>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: space.m, borderRadius: radius.control },
+  spinner: { padding: space.xxl },
+  tag: {
+    paddingHorizontal: space.s,
+    paddingVertical: 1,
+    borderRadius: radius.tag,
+    maxWidth: '100%',
+  },
+});

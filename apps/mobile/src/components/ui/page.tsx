@@ -1,0 +1,110 @@
+import { HeaderHeightContext } from 'expo-router/react-navigation';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { strings } from '@/localization/strings';
+import { MAX_CONTENT_WIDTH, space, useColors } from '@/theme/theme';
+import { Action } from './actions';
+import { Copy } from './copy';
+import { Column, fill } from './layout';
+import { useTask } from './use-task';
+
+interface PageProps {
+  /** For a page with no navigation bar, which then keeps clear of the status bar itself. */
+  title?: string;
+  children: ReactNode;
+}
+
+function Title({ children }: { children: string }): ReactNode {
+  return (
+    <Copy kind="headline" role="heading">
+      {children}
+    </Copy>
+  );
+}
+
+function Frame({ title, children }: PageProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useContext(HeaderHeightContext)}
+      style={[fill, { backgroundColor: useColors().page, paddingTop: title ? top : 0 }]}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** `footer` holds the page's main action, and stays in reach while the rest scrolls. */
+export function Page({ title, children, footer }: PageProps & { footer?: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const { line } = useColors();
+  return (
+    <Frame title={title}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, styles.page, { paddingBottom: bottom + space.xl }]}
+      >
+        {title && <Title>{title}</Title>}
+        {children}
+      </ScrollView>
+      {footer && (
+        <View style={[styles.footer, { borderColor: line, paddingBottom: bottom }]}>
+          <Column style={styles.content}>{footer}</Column>
+        </View>
+      )}
+    </Frame>
+  );
+}
+
+interface ListPageProps<Item> extends Required<PageProps> {
+  items: readonly Item[];
+  renderItem(item: Item, index: number): ReactElement;
+  onRefresh(): Promise<unknown>;
+  /** Shown below the items. `children` go above them. */
+  end?: ReactNode;
+}
+
+/** A page whose list may be long, so that only the rows near the screen are drawn. */
+export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>): ReactNode {
+  const { title, children, items, renderItem, onRefresh, end } = props;
+  const refresh = useTask(onRefresh);
+  return (
+    <Frame title={title}>
+      <FlatList
+        data={items}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        windowSize={5}
+        contentContainerStyle={[styles.content, styles.list]}
+        refreshControl={<RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />}
+        ListHeaderComponent={
+          <Column gap="l">
+            <Title>{title}</Title>
+            {children}
+          </Column>
+        }
+        ListFooterComponent={<Column>{end}</Column>}
+      />
+    </Frame>
+  );
+}
+
+export function MoreAction({ load }: { load(): Promise<unknown> }): ReactNode {
+  const { busy, run } = useTask(load);
+  return <Action look="outline" label={strings.common.showMore} busy={busy} onPress={run} />;
+}
+
+const styles = StyleSheet.create({
+  content: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', padding: space.l },
+  page: { gap: space.l },
+  list: { gap: space.s },
+  footer: { borderTopWidth: 1 },
+});

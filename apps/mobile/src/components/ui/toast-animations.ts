@@ -1,0 +1,3 @@
+export { createAnimations } from '@tamagui/animations-react-native';
+
+export const QUICK = { type: 'timing', duration: 150 } as const;

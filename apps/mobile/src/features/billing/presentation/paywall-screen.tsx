@@ -1,0 +1,91 @@
+import type { Price } from '@cwg/contracts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import {
+  Action,
+  announce,
+  Awaiting,
+  Card,
+  Copy,
+  Hint,
+  Notice,
+  Page,
+  Problem,
+  useLoaded,
+  useTask,
+} from '@/components/ui';
+import { useMe } from '@/features/session/application/session';
+import { strings } from '@/localization/strings';
+import { loadPrice, startTrial, subscribe } from '../application/plan';
+import { RestoreAction } from './restore-action';
+
+const words = strings.paywall;
+
+function priceLabel({ amount, currency }: Price): string {
+  return words.perYear(new Intl.NumberFormat('en', { style: 'currency', currency }).format(amount));
+}
+
+interface OfferProps {
+  label: string;
+  main: boolean;
+  take(): Promise<void>;
+  thanks: string;
+}
+
+function Offer({ label, main, take, thanks }: OfferProps): ReactNode {
+  const task = useTask(async () => {
+    await take();
+    announce(thanks);
+    router.back();
+  });
+  return (
+    <>
+      <Action look={main ? 'main' : 'outline'} label={label} busy={task.busy} onPress={task.run} />
+      <Problem>{task.failure?.message}</Problem>
+    </>
+  );
+}
+
+export function PaywallScreen(): ReactNode {
+  const me = useMe((state) => state.me);
+  const price = useLoaded(loadPrice);
+  const canTry = me?.user.trialEligible ?? false;
+  if (me?.user.plan === 'pro') {
+    return (
+      <Page>
+        <Notice>{words.subscribed}</Notice>
+      </Page>
+    );
+  }
+
+  return (
+    <Page>
+      {me?.user.plan === 'free' && me.quota.remaining === 0 && <Notice warn>{words.spent}</Notice>}
+      <Copy kind="headline" role="heading" aria-level={2}>
+        {words.heading}
+      </Copy>
+      <Copy tone="quiet">{words.detail}</Copy>
+      {canTry && (
+        <Card>
+          <Offer main label={words.startTrial} take={startTrial} thanks={words.trialStarted} />
+          <Hint>{words.trialDetail}</Hint>
+        </Card>
+      )}
+      {price.value ? (
+        <Card>
+          <Copy kind="heading">{priceLabel(price.value)}</Copy>
+          <Offer
+            main={!canTry}
+            label={words.subscribe}
+            take={subscribe}
+            thanks={words.subscribed}
+          />
+          <Hint>{words.stores[price.value.store]}</Hint>
+        </Card>
+      ) : (
+        <Awaiting failure={price.failure} onRetry={price.reload} />
+      )}
+      <RestoreAction />
+    </Page>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Connection } from '@cwg/contracts';
+import { strings } from '@/localization/strings';
+
+export function progressLine({ done, total }: NonNullable<Connection['progress']>): string {
+  return total === null ? strings.connections.listing : strings.connections.progress(done, total);
+}

@@ -1,0 +1,17 @@
+import type { LatLon } from '@cwg/advice';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
+import { Failure } from '@/infrastructure/failure';
+import { strings } from '@/localization/strings';
+
+export async function currentPosition(): Promise<LatLon> {
+  const { granted } = await requestForegroundPermissionsAsync();
+  if (!granted) throw new Failure('denied', strings.plan.denied);
+  const { coords } = await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }).catch(() => {
+    throw new Failure('no_position', strings.plan.noPosition);
+  });
+  return { lat: coords.latitude, lon: coords.longitude };
+}

@@ -1,0 +1,167 @@
+import { SPEED_FIELD } from '@cwg/advice';
+import type { Route } from '@cwg/contracts';
+import { router } from 'expo-router';
+import moment from 'moment';
+import { useState, type ReactNode } from 'react';
+import {
+  Action,
+  Choice,
+  Column,
+  Copy,
+  Field,
+  Hint,
+  ItemPage,
+  Page,
+  Problem,
+  Row,
+  Section,
+  TimeField,
+  useNow,
+  useTask,
+} from '@/components/ui';
+import { useFigures, usePreferences } from '@/features/preferences/application/preferences';
+import { routeList } from '@/features/routes/application/routes';
+import { DeleteRoute } from '@/features/routes/presentation/delete-route';
+import { routeFacts } from '@/features/routes/presentation/route-facts';
+import { durationLabel } from '@/localization/dates';
+import { strings } from '@/localization/strings';
+import { runForecast } from '../../application/forecasts';
+import {
+  DAY_FORMAT,
+  durationText,
+  newPlanForm,
+  planRide,
+  type PlanForm,
+} from '../../application/ride-plan';
+import { PlanOutcome } from './plan-outcome';
+import { StartFromHere } from './start-from-here';
+
+const words = strings.plan;
+const DAYS_AHEAD = 7;
+
+function dayOptions(now: number): Record<string, string> {
+  const days = Array.from({ length: DAYS_AHEAD + 1 }, (_, ahead) => {
+    const day = moment(now).add(ahead, 'days');
+    return [day.format(DAY_FORMAT), ahead === 0 ? strings.common.today : day.format('ddd D')];
+  });
+  return Object.fromEntries(days);
+}
+
+function Plan({ route }: { route: Route }): ReactNode {
+  const now = useNow();
+  const preferences = usePreferences();
+  const figures = useFigures();
+  const [form, setForm] = useState(() => newPlanForm(now));
+  const change = (patch: Partial<PlanForm>): void => setForm((before) => ({ ...before, ...patch }));
+  const plan = planRide(form, route, preferences, now);
+  const { duration, hillyMin, request } = plan;
+
+  const forecast = useTask(async () => {
+    try {
+      router.push(`/forecast/${(await runForecast(request!)).id}`);
+    } catch (failure) {
+      if ((failure as { code?: string }).code !== 'quota_exceeded') throw failure;
+      router.push('/paywall');
+    }
+  });
+
+  const footer = (
+    <>
+      {forecast.failure && <PlanOutcome routeId={route.id} failure={forecast.failure} />}
+      <Action
+        label={words.submit}
+        busy={forecast.busy}
+        disabled={!request}
+        onPress={forecast.run}
+      />
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <Column gap="hair">
+        <Copy kind="heading">{route.name}</Copy>
+        <Hint>{routeFacts(route, figures)}</Hint>
+      </Column>
+      <Section title={words.start}>
+        <Choice
+          label={words.day}
+          options={dayOptions(now)}
+          perLine={4}
+          value={form.day}
+          onChange={(day) => change({ day })}
+        />
+        <Row spread wrap>
+          <Copy>{words.time}</Copy>
+          <TimeField
+            label={words.time}
+            value={form.time}
+            shown={figures.clockTime(moment(form.time, 'HH:mm').toISOString())}
+            onChange={(time) => change({ time })}
+          />
+        </Row>
+        <Problem>{plan.startProblem}</Problem>
+      </Section>
+      <Section title={words.effort}>
+        <Choice
+          label={words.effort}
+          options={strings.efforts}
+          value={form.effort}
+          onChange={(effort) => change({ effort })}
+        />
+      </Section>
+      <Section title={words.duration}>
+        <Row>
+          {(['hours', 'minutes'] as const).map((part) => (
+            <Field
+              key={part}
+              grow
+              label={words[part]}
+              inputMode="numeric"
+              selectTextOnFocus
+              value={duration[part]}
+              onChangeText={(text) => change({ duration: { ...duration, [part]: text } })}
+            />
+          ))}
+        </Row>
+        <Problem>{plan.durationProblem}</Problem>
+        {!form.duration && (
+          <Hint>{words.atSpeed(figures.of('speed', preferences[SPEED_FIELD[form.effort]]))}</Hint>
+        )}
+        {hillyMin !== null && (
+          <Action
+            look="outline"
+            label={words.hilly(durationLabel(hillyMin))}
+            onPress={() => change({ duration: durationText(hillyMin) })}
+          />
+        )}
+      </Section>
+      <Section title={words.direction}>
+        <Choice
+          label={words.direction}
+          options={words.directions}
+          value={form.direction}
+          onChange={(direction) => change({ direction })}
+        />
+        <StartFromHere
+          routeId={route.id}
+          joining={form.joining}
+          distanceKm={plan.distanceKm}
+          figures={figures}
+          onChange={(joining) => change({ joining })}
+        />
+      </Section>
+      <DeleteRoute id={route.id} />
+    </Page>
+  );
+}
+
+export function PlanScreen({ routeId }: { routeId: string }): ReactNode {
+  return (
+    <ItemPage
+      key={routeId}
+      list={routeList}
+      id={routeId}
+      render={(route) => <Plan route={route} />}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Column,
+  Copy,
+  GarmentGlyph,
+  Hint,
+  Notice,
+  Overline,
+  Row,
+  RowsCard,
+  Section,
+  SwitchLine,
+} from '@/components/ui';
+import { garmentList } from '@/localization/garments';
+import { strings } from '@/localization/strings';
+import { space, useColors } from '@/theme/theme';
+import type { TabProps } from '../tab-props';
+import { FeelTrend } from './feel-trend';
+import { outfitAtStart, weatherLine } from './headline';
+import { ItemRow } from './item-row';
+import { wearView, type StopView } from './wear-view';
+
+const words = strings.wear;
+
+function HeadlineCard({ forecast, figures, stops }: TabProps & { stops: StopView[] }): ReactNode {
+  const { title, worn, others, pocketed } = outfitAtStart(forecast.recommendation);
+  const { edge } = useColors();
+  return (
+    <Card style={{ borderColor: edge }}>
+      <Column gap="xs">
+        <Overline>{words.atStart}</Overline>
+        <Copy kind="headline">{title}</Copy>
+        {others.length > 0 && <Copy>{words.plus(garmentList(others))}</Copy>}
+      </Column>
+      <Row wrap gap="xs">
+        {worn.map((garment) => (
+          <GarmentGlyph key={garment} garment={garment} size={worn.length > 7 ? 30 : 40} />
+        ))}
+      </Row>
+      {pocketed.length > 0 && <Copy tone="accent">{words.pockets(garmentList(pocketed))}</Copy>}
+      <Copy kind="strong">{weatherLine(forecast, figures)}</Copy>
+      <FeelTrend forecast={forecast} figures={figures} stopsKm={stops.map(({ km }) => km)} />
+    </Card>
+  );
+}
+
+export function WearTab({ forecast, figures }: TabProps): ReactNode {
+  const [packing, setPacking] = useState(false);
+  const { cautions, bySlot, byPacking, stops } = wearView(forecast, figures);
+  const nothingToPack = byPacking.every(({ items }) => items[0]!.carried === 'always');
+
+  return (
+    <>
+      <HeadlineCard forecast={forecast} figures={figures} stops={stops} />
+      {cautions.map((caution) => (
+        <Notice key={caution} warn>
+          {caution}
+        </Notice>
+      ))}
+      <SwitchLine label={words.packing} on={packing} onChange={setPacking} />
+      {packing && nothingToPack && <Hint>{words.nothingToPack}</Hint>}
+      {(packing ? byPacking : bySlot).map(({ title, items }) => (
+        <Section key={title} title={title}>
+          <RowsCard>
+            {items.map((item) => (
+              <ItemRow key={item.item} item={item} figures={figures} />
+            ))}
+          </RowsCard>
+        </Section>
+      ))}
+      {stops.length > 0 && (
+        <Section title={words.changes}>
+          <RowsCard>
+            {stops.map(({ km, time, lines }) => (
+              <Column key={km} gap="hair" style={styles.stop}>
+                <Copy
+                  kind="smallStrong"
+                  tone="accent"
+                >{`${time} · ${figures.of('distance', km)}`}</Copy>
+                {lines.map((line) => (
+                  <Copy key={line}>{line}</Copy>
+                ))}
+              </Column>
+            ))}
+          </RowsCard>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stop: { paddingHorizontal: space.l, paddingVertical: space.m },
+});

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Line, Text } from 'react-native-svg';
+import { useCardWidth } from '@/components/ui';
+import { fonts, useColors } from '@/theme/theme';
+import { scale } from '../plotting';
+
+const HEIGHT = 176;
+const MARGIN = { top: 26, bottom: 24, side: 34 };
+/** Roughly half a character of an axis label, in points. */
+const HALF_CHARACTER = 3.6;
+
+export interface Plot {
+  /** From km along the ride. */
+  x(km: number): number;
+  /** From the units of the left axis. */
+  y(value: number): number;
+}
+
+interface ChartProps {
+  /** What the chart shows, for those who cannot see it. */
+  summary: string;
+  distanceKm: number;
+  along: { km: number; label: string }[];
+  left: { unit: string; ticks: number[] };
+  /** A second axis of percentages, which spans the same height. */
+  rightUnit?: string;
+  children(plot: Plot): ReactNode;
+}
+
+export function Chart({
+  summary,
+  distanceKm,
+  along,
+  left,
+  rightUnit,
+  children,
+}: ChartProps): ReactNode {
+  const width = useCardWidth();
+  const { line, quiet } = useColors();
+  const [start, end] = [MARGIN.side, width - (rightUnit ? MARGIN.side : 4)];
+  const rows = [HEIGHT - MARGIN.bottom, MARGIN.top] as const;
+  const x = scale([0, distanceKm], [start, end]);
+  const y = scale([left.ticks[0]!, left.ticks.at(-1)!], rows);
+  const label = (
+    text: string,
+    at: number,
+    row: number,
+    anchor: 'start' | 'middle' | 'end',
+  ): ReactNode => (
+    <Text
+      key={`${at} ${row}`}
+      x={at}
+      y={row + 4}
+      textAnchor={anchor}
+      fill={quiet}
+      fontSize={12}
+      fontFamily={fonts.regular}
+    >
+      {text}
+    </Text>
+  );
+
+  return (
+    <View accessible role="img" aria-label={summary}>
+      <Svg width={width} height={HEIGHT}>
+        {label(left.unit, 0, 6, 'start')}
+        {left.ticks.map((tick) => (
+          <G key={tick}>
+            <Line x1={start} x2={end} y1={y(tick)} y2={y(tick)} stroke={line} />
+            {label(String(tick).replace('-', '−'), start - 6, y(tick), 'end')}
+          </G>
+        ))}
+        {rightUnit && label(rightUnit, width, 6, 'end')}
+        {rightUnit &&
+          [0, 50, 100].map((tick) =>
+            label(String(tick), end + 6, scale([0, 100], rows)(tick), 'start'),
+          )}
+        {along.map(({ km, label: text }) => {
+          const reach = text.length * HALF_CHARACTER;
+          return label(text, Math.max(reach, Math.min(width - reach, x(km))), HEIGHT - 8, 'middle');
+        })}
+        {children({ x, y })}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import type { User } from '@cwg/contracts';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Action, Awaiting, Card, Copy, Overline, Page, Trouble, useTask } from '@/components/ui';
+import { RestoreAction } from '@/features/billing/presentation/restore-action';
+import { dateLabel } from '@/localization/dates';
+import { strings } from '@/localization/strings';
+import { useWhenShown } from '@/navigation/use-when-shown';
+import { refreshMe, signOut, useMe } from '../application/session';
+
+const words = strings.account;
+
+function planDetail({ plan, trialEndsAt, proExpiresAt }: User): string | null {
+  if (plan === 'pro') return proExpiresAt && words.proUntil(dateLabel(proExpiresAt));
+  const sentence = plan === 'trial' ? words.trialEnds : words.trialEnded;
+  return trialEndsAt && sentence(dateLabel(trialEndsAt));
+}
+
+function PlanCard({ user }: { user: User }): ReactNode {
+  const detail = planDetail(user);
+  return (
+    <Card>
+      <Overline>{words.plan}</Overline>
+      <Copy kind="heading">{words.plans[user.plan]}</Copy>
+      {detail && <Copy tone="quiet">{detail}</Copy>}
+      {user.plan !== 'pro' && (
+        <Action label={words.upgrade} onPress={() => router.push('/paywall')} />
+      )}
+      <RestoreAction />
+    </Card>
+  );
+}
+
+export function AccountScreen(): ReactNode {
+  const { me, failure } = useMe();
+  const leaving = useTask(signOut);
+  useWhenShown(refreshMe);
+
+  return (
+    <Page title={words.title}>
+      {me ? (
+        <>
+          <Copy tone="quiet">{me.user.email ?? words.platformOnly}</Copy>
+          <Trouble failure={failure} showingSaved onRetry={refreshMe} />
+          <PlanCard user={me.user} />
+        </>
+      ) : (
+        <Awaiting failure={failure} onRetry={refreshMe} />
+      )}
+      <Action
+        look="outline"
+        label={strings.connections.title}
+        onPress={() => router.push('/connections')}
+      />
+      <Action look="outline" label={words.signOut} busy={leaving.busy} onPress={leaving.run} />
+      <Action look="danger" label={words.remove} onPress={() => router.push('/delete-account')} />
+    </Page>
+  );
+}

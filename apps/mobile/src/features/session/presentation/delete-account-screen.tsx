@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import { Action, announce, Field, Notice, Page, Problem, useTask } from '@/components/ui';
+import { strings } from '@/localization/strings';
+import { deleteAccount } from '../application/session';
+
+const words = strings.account;
+
+export function DeleteAccountScreen(): ReactNode {
+  const [typed, setTyped] = useState('');
+  const task = useTask(async () => {
+    await deleteAccount();
+    announce(words.removed);
+  });
+
+  return (
+    <Page>
+      <Notice warn>{words.removeDetail}</Notice>
+      <Field
+        label={words.confirmLabel}
+        value={typed}
+        onChangeText={setTyped}
+        autoCapitalize="characters"
+      />
+      <Problem>{task.failure?.message}</Problem>
+      <Action
+        label={words.removeNow}
+        disabled={typed.trim().toUpperCase() !== words.confirmWord}
+        busy={task.busy}
+        onPress={task.run}
+      />
+    </Page>
+  );
+}

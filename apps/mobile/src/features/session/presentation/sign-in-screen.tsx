@@ -1,0 +1,77 @@
+import { credentialsSchema } from '@cwg/contracts';
+import { useRef, useState, type ReactNode } from 'react';
+import type { TextInput } from 'react-native';
+import {
+  Action,
+  Card,
+  Copy,
+  Field,
+  GarmentGlyph,
+  Hint,
+  Page,
+  Problem,
+  Row,
+  useTask,
+} from '@/components/ui';
+import { PlatformSignIn } from '@/features/connections/presentation/platform-sign-in';
+import { strings } from '@/localization/strings';
+import { signIn } from '../application/session';
+
+const words = strings.signIn;
+const SHOWCASE = ['jacket', 'jersey', 'tights', 'full-gloves', 'cap'] as const;
+
+export function SignInScreen(): ReactNode {
+  const [email, setEmail] = useState('');
+  const [password, setPassword] = useState('');
+  const [tried, setTried] = useState(false);
+  const passwordInput = useRef<TextInput>(null);
+  const task = useTask(signIn);
+
+  const form = credentialsSchema.safeParse({ email, password });
+  const problems = tried ? form.error?.flatten().fieldErrors : undefined;
+  const submit = (): void => {
+    setTried(true);
+    if (form.success) void task.run(form.data);
+  };
+
+  return (
+    <Page title={strings.appName}>
+      <Card>
+        <Row spread>
+          {SHOWCASE.map((garment) => (
+            <GarmentGlyph key={garment} garment={garment} size={44} />
+          ))}
+        </Row>
+        <Copy kind="heading">{words.title}</Copy>
+        <Copy tone="quiet">{words.pitch}</Copy>
+      </Card>
+      <Field
+        label={words.email}
+        value={email}
+        onChangeText={setEmail}
+        problem={problems?.email?.[0]}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        enterKeyHint="next"
+        onSubmitEditing={() => passwordInput.current?.focus()}
+      />
+      <Field
+        ref={passwordInput}
+        label={words.password}
+        value={password}
+        onChangeText={setPassword}
+        problem={problems?.password?.[0]}
+        secureTextEntry
+        autoComplete="current-password"
+        autoCapitalize="none"
+        enterKeyHint="go"
+        onSubmitEditing={submit}
+      />
+      <Problem>{task.failure?.message}</Problem>
+      <Action label={words.submit} busy={task.busy} onPress={submit} />
+      <Hint>{words.hint}</Hint>
+      <PlatformSignIn />
+    </Page>
+  );
+}
