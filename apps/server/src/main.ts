@@ -24,7 +24,7 @@ Settings, as environment variables:
   WEATHER_DIR       A folder of GFS forecast files in GRIB2
   WEATHER_FIXTURE   A JSON file of fixed weather, for tests
 
-docs/server.md lists the rest.`;
+The manual's page on running a server lists the rest.`;
 
 async function serve(demo: boolean): Promise<void> {
   const server = await startServer({

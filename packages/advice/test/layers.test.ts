@@ -106,6 +106,17 @@ describe('the wardrobe', () => {
     ]);
   });
 
+  test('a stand-in for possible rain that also serves a descent says when it can come off', () => {
+    const course = courseOf(northbound(10, through([0, 1200], [10, 500])));
+    const advice = rideAdvice({
+      course,
+      tempC: 15,
+      precipProbPct: 30,
+      rider: without('packable-vest'),
+    });
+    expect(advice.item('vest').note).toMatch(/^In place of a packable vest\. For the descent/);
+  });
+
   test('with no alternative there is a caution', () => {
     const advice = rideAdvice({ tempC: 5, rider: without('full-gloves') });
     expect(advice.caution('missing-item').message).toContain('no full gloves');

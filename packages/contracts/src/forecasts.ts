@@ -25,12 +25,15 @@ export const durationSchema = z
   .min(1, durationRule)
   .max(MAX_DURATION_MIN, durationRule);
 
+const startRule =
+  'The start must be an ISO 8601 time with its offset, such as 2027-01-09T09:00:00Z.';
+
 export const forecastRequestSchema = z.object({
   routeId: z.string(),
-  startAt: z.string().datetime({
-    offset: true,
-    message: 'The start must be an ISO 8601 time with its offset, such as 2027-01-09T09:00:00Z.',
-  }),
+  startAt: z
+    .string()
+    .datetime({ offset: true, message: startRule })
+    .refine((text) => !Number.isNaN(Date.parse(text)), startRule),
   effort: effortSchema,
   direction: directionSchema,
   durationMin: durationSchema.optional(),

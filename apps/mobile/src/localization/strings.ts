@@ -207,7 +207,7 @@ export const strings = {
     layer: 'Map layer',
     layers: { temperature: 'Temperature', rain: 'Rain', wind: 'Wind' },
     summary: 'The route, coloured by the chosen layer. The buttons below step through it.',
-    key: 'North is up. Arrows point where the wind blows to. S is the start, F the finish.',
+    key: 'North is up. Arrows point where the wind blows to. The start is S and the finish F.',
     start: 'S',
     finish: 'F',
     both: 'S/F',
@@ -230,7 +230,8 @@ export const strings = {
     empty: 'No forecasts yet',
     emptyDetail: 'Pick a route on Home and plan a ride. Each forecast is kept here.',
     made: (day: string): string => `Checked: ${day}`,
-    over: (forecasts: number): string => `Over your last ${count(forecasts, 'forecast')}`,
+    over: (forecasts: number): string =>
+      forecasts === 1 ? 'From your one forecast' : `Over your last ${forecasts} forecasts`,
     averageStart: 'Average start',
     rainFrequency: 'Rain',
     rainy: (rainy: number, forecasts: number): string => `${rainy} of ${forecasts}`,

@@ -4,6 +4,7 @@ import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
 import { accountsApi } from '../accounts/accounts-api';
+import { riderFor, type SignedIn } from '../accounts/sessions';
 import { billingApi } from '../billing/billing-api';
 import { forecastsApi } from '../forecasts/forecasts-api';
 import { platformsApi } from '../platforms/platforms-api';
@@ -55,8 +56,14 @@ export function createApi(services: Services, webRoot: string | undefined): Hono
   api.route('/forecasts', forecastsApi(services));
 
   api.notFound((c) => refuse(c, new ApiError('not_found', 'There is nothing at this address.')));
-  api.onError((error, c) => {
+  api.onError(async (error, c) => {
     if (error instanceof ApiError) return refuse(c, error);
+    if (c.req.raw.signal.aborted)
+      return refuse(c, new ApiError('invalid', 'The call was cut off.'));
+    // A write fails like this when the account is deleted while its call is under way.
+    const { rider } = c.var as Partial<SignedIn['Variables']>;
+    const gone: unknown = rider && (await riderFor(services, rider.tokenHash).catch((why) => why));
+    if (gone instanceof ApiError) return refuse(c, gone);
     // Only the stack: a database error's other fields can quote a row.
     log.error({ method: c.req.method, path: c.req.path, stack: error.stack }, 'request failed');
     return refuse(c, new ApiError('internal', 'Something went wrong on our side. Try again.'));

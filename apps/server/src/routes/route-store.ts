@@ -129,10 +129,15 @@ export async function softDeleteRoute(
   await dropGeometry(trx, id);
 }
 
-export async function deleteRoute(db: Database, userId: string, id: string): Promise<void> {
+export async function deleteRoute(
+  db: Database,
+  userId: string,
+  id: string,
+  now: number,
+): Promise<void> {
   const { source } = await ownRoute(db, userId, id)
     .select('source')
     .executeTakeFirstOrThrow(routeNotFound);
   if (source === 'gpx') await db.deleteFrom('routes').where('id', '=', id).execute();
-  else await db.transaction().execute((trx) => softDeleteRoute(trx, id, Date.now(), 'rider'));
+  else await db.transaction().execute((trx) => softDeleteRoute(trx, id, now, 'rider'));
 }

@@ -97,7 +97,7 @@ export function routesApi(services: Services): Hono<SignedIn> {
       return c.body(course, 200, JSON_TEXT);
     })
     .delete('/:id', async (c) => {
-      await deleteRoute(db, c.var.rider.user.id, c.req.param('id'));
+      await deleteRoute(db, c.var.rider.user.id, c.req.param('id'), now());
       return c.body(null, 204);
     });
 }

@@ -63,7 +63,8 @@ function itemFor(item: Garment, uses: readonly Use[], keptOn: boolean, context: 
     fit: substitute!.fit,
   }));
   if (main.need.remark && !main.substitute) remarks.push(main.need.remark);
-  if (packOnly && keptOn && main.need.remarkIfKeptOn) remarks.push(main.need.remarkIfKeptOn);
+  const whyKeptOn = [main, ...uses].find(({ need }) => need.remarkIfKeptOn)?.need.remarkIfKeptOn;
+  if (packOnly && keptOn && whyKeptOn) remarks.push(whyKeptOn);
   if (packOnly && isAwkward(item)) {
     const owned = EASIER_WAYS[item]?.find((way) => way.every((one) => context.owned.has(one)));
     remarks.push({ kind: 'easier-way', instead: [...(owned ?? [])] });

@@ -1,21 +1,27 @@
 import { haversineKm } from './sphere';
 
+const FIRST_CAPACITY = 1024;
+
+function doubled(column: Float64Array): Float64Array {
+  const larger = new Float64Array(2 * column.length);
+  larger.set(column);
+  return larger;
+}
+
 /** A route's points as recorded, in columns so that a million of them stay small. */
 export class Track {
-  readonly lat: number[] = [];
-  readonly lon: number[] = [];
+  /** How much of each column is in use. */
+  size = 0;
+  lat: Float64Array = new Float64Array(FIRST_CAPACITY);
+  lon: Float64Array = new Float64Array(FIRST_CAPACITY);
   /** NaN where the point has no height. */
-  readonly eleM: number[] = [];
+  eleM: Float64Array = new Float64Array(FIRST_CAPACITY);
   /** Distance ridden up to each point. A gap between pieces adds none. */
-  readonly km: number[] = [];
+  km: Float64Array = new Float64Array(FIRST_CAPACITY);
   /** The index at which each unbroken piece starts. */
   readonly pieceStarts: number[] = [];
   distanceKm = 0;
   private atGap = true;
-
-  get size(): number {
-    return this.lat.length;
-  }
 
   /** The next point starts a new piece. */
   leaveGap(): void {
@@ -23,13 +29,19 @@ export class Track {
   }
 
   add(lat: number, lon: number, eleM: number): void {
-    const last = this.size - 1;
-    if (this.atGap) this.pieceStarts.push(last + 1);
-    else this.distanceKm += haversineKm(this.lat[last]!, this.lon[last]!, lat, lon);
+    const index = this.size++;
+    if (index === this.lat.length) {
+      this.lat = doubled(this.lat);
+      this.lon = doubled(this.lon);
+      this.eleM = doubled(this.eleM);
+      this.km = doubled(this.km);
+    }
+    if (this.atGap) this.pieceStarts.push(index);
+    else this.distanceKm += haversineKm(this.lat[index - 1]!, this.lon[index - 1]!, lat, lon);
     this.atGap = false;
-    this.lat.push(lat);
-    this.lon.push(lon);
-    this.eleM.push(eleM);
-    this.km.push(this.distanceKm);
+    this.lat[index] = lat;
+    this.lon[index] = lon;
+    this.eleM[index] = eleM;
+    this.km[index] = this.distanceKm;
   }
 }

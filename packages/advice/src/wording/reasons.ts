@@ -27,7 +27,7 @@ const plainly = ({ feels, there }: FeelWords): string => `Feels like ${feels} ${
 /** The same reading decides most of a list, so each garment gives its own side of it. */
 const COLD: Partial<Record<Garment, (words: FeelWords) => string>> = {
   'long-sleeve-jersey': ({ feels }) => `Too cold for bare arms when it feels like ${feels}`,
-  'base-layer': ({ air }) => `Keeps you dry and warm in air of ${air}`,
+  'base-layer': ({ air }) => `A warm first layer, for air of ${air}`,
   tights: ({ feels }) => `Legs need full cover with a real-feel of ${feels}`,
   'knee-warmers': ({ feels }) => `Knees stiffen with a real-feel of ${feels}`,
   overshoes: ({ feels }) => `Toes go numb first when it feels like ${feels}`,

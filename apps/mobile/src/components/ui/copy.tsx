@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { textStyles, useColors, type ColorRole } from '@/theme/theme';
 
-const BEFORE_UNIT = /(\d) (?=[°%]|(?:km|mm|mph|mi|min|h|m|ft|in|AM|PM)\b)/g;
+const BEFORE_UNIT = /(\d) (?=[°%]|(?:km|mm|mph|mi|min|h|m|ft|in|AM|PM|MB)\b)/g;
 
 interface CopyProps extends TextProps {
   children: string;

@@ -8,7 +8,9 @@ import { GpxContent, invalid } from './gpx-content';
 import { openingProblem } from './other-formats';
 
 /** The parser holds an unfinished tag, text or comment in memory and scans it again each chunk. */
-export const MAX_CHARS_BETWEEN_TAGS = 2 * 1024 * 1024;
+const MAX_CHARS_BETWEEN_TAGS = 2 * 1024 * 1024;
+/** XML allows spaces round an attribute's equals sign, and saxen does not. */
+const SPACED_COORDINATE = /(lat|lon)(?:\s+=\s*|=\s+)(?=["'])/g;
 
 export interface Gpx {
   track: Track;
@@ -51,7 +53,7 @@ async function parse(chunks: AsyncIterable<string>): Promise<Gpx> {
 
   let started = false;
   let unfinished = '';
-  for await (const chunk of chunks) {
+  const feed = (chunk: string): void => {
     const problem = started ? null : openingProblem(chunk);
     if (problem) throw invalid(problem);
     started ||= chunk.trim() !== '';
@@ -61,13 +63,24 @@ async function parse(chunks: AsyncIterable<string>): Promise<Gpx> {
     sinceTag += chunk.length;
     if (lastTag < 0) unfinished += chunk;
     else {
-      parser.write(unfinished + chunk.slice(0, lastTag));
+      parser.write((unfinished + chunk.slice(0, lastTag)).replace(SPACED_COORDINATE, '$1='));
       unfinished = chunk.slice(lastTag);
     }
     if (sinceTag > MAX_CHARS_BETWEEN_TAGS) {
       throw invalid('This file holds a single tag or text of over 2 MB. Export it without that.');
     }
+  };
+
+  // A refused file is still read to its end: a phone that is cut off in mid-upload sees no answer.
+  let refusal: unknown;
+  for await (const chunk of chunks) {
+    try {
+      if (!refusal) feed(chunk);
+    } catch (error) {
+      refusal = error;
+    }
   }
+  if (refusal) throw refusal;
   if (!started) throw invalid('This file is empty. Download or export it again.');
   ended = true;
   parser.write(unfinished).end();
