@@ -11,7 +11,7 @@ export { Track } from './geometry/track';
 export { originHazards } from './hazards';
 export * from './hourly-weather';
 export { WeatherGap } from './readings/interpolate';
-export { crosswindKmh, lowest } from './readings/readings';
+export { crosswindKmh, instantOf, lowest } from './readings/readings';
 export { weatherRequests } from './readings/weather-requests';
 export { defaultDurationMin, hillyDurationMin, SPEED_FIELD, type Ride } from './ride';
 export { round } from './round';

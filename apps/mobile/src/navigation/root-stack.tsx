@@ -4,11 +4,12 @@ import { useFonts } from 'expo-font';
 import { DefaultTheme, router, Stack, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { Action, Toasts } from '@/components/ui';
+import { forecastList } from '@/features/forecast/application/forecasts';
 import { restoreSession, useSession } from '@/features/session/application/session';
 import { strings } from '@/localization/strings';
-import { fonts, useColors, useIsDark } from '@/theme/theme';
+import { DarkContext, fonts, useColors, useIsDark } from '@/theme/theme';
 
 function useNavigationTheme(): Theme {
   const { action, page, text, line, accent } = useColors();
@@ -35,7 +36,11 @@ function webBack({ canGoBack }: { canGoBack?: boolean }): ReactNode {
   );
 }
 
-export function RootStack(): ReactNode {
+function resultTitle({ id }: { id: string }): string {
+  return forecastList.find(id)?.routeName ?? strings.result.title;
+}
+
+function Screens(): ReactNode {
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold });
   const status = useSession((session) => session.status);
   const theme = useNavigationTheme();
@@ -57,7 +62,10 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="(tabs)" options={{ headerShown: false, title: strings.tabs.home }} />
           <Stack.Screen name="import" options={{ title: strings.importRoute.title }} />
           <Stack.Screen name="plan/[routeId]" options={{ title: strings.plan.title }} />
-          <Stack.Screen name="forecast/[id]" options={{ title: strings.result.title }} />
+          <Stack.Screen
+            name="forecast/[id]"
+            options={({ route }) => ({ title: resultTitle(route.params as { id: string }) })}
+          />
           <Stack.Screen name="connections" options={{ title: strings.connections.title }} />
           <Stack.Screen name="paywall" options={{ title: strings.paywall.title }} />
           <Stack.Screen name="delete-account" options={{ title: strings.account.remove }} />
@@ -70,5 +78,13 @@ export function RootStack(): ReactNode {
       </Stack>
       <Toasts />
     </ThemeProvider>
+  );
+}
+
+export function RootStack(): ReactNode {
+  return (
+    <DarkContext value={useColorScheme() === 'dark'}>
+      <Screens />
+    </DarkContext>
   );
 }

@@ -1,4 +1,5 @@
-import { useColorScheme, type TextStyle } from 'react-native';
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 const palette = {
   chalk: '#F6F4EE',
@@ -65,7 +66,7 @@ export const MAX_CONTENT_WIDTH = 800;
 
 export const fonts = { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold' } as const;
 
-export const textStyles = {
+export const textStyles = StyleSheet.create({
   headline: { fontFamily: fonts.strong, fontSize: 26, lineHeight: 32, letterSpacing: -0.5 },
   heading: { fontFamily: fonts.strong, fontSize: 19, lineHeight: 25, letterSpacing: -0.2 },
   strong: { fontFamily: fonts.strong, fontSize: 16, lineHeight: 22 },
@@ -79,10 +80,13 @@ export const textStyles = {
     letterSpacing: 1,
     textTransform: 'uppercase',
   },
-} as const satisfies Record<string, TextStyle>;
+});
+
+/** Set once at the root: a subscription to the system's setting in every text would be slow. */
+export const DarkContext = createContext(false);
 
 export function useIsDark(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(DarkContext);
 }
 
 export function useColors(): Colors {

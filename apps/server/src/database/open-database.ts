@@ -18,6 +18,8 @@ function onSqlite(dataDir: string): Database {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const database = new Sqlite(join(dataDir, 'cycling-weather-gear.sqlite'));
   database.pragma('journal_mode = WAL');
+  // What has been acknowledged is on the disk, and so survives a power cut too.
+  database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
   return new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });

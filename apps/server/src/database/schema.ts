@@ -141,6 +141,4 @@ export interface Tables {
 
 export type Database = Kysely<Tables>;
 
-export function instant(time: number): string {
-  return new Date(time).toISOString();
-}
+export { instantOf as instant } from '@cwg/advice';

@@ -45,8 +45,10 @@ export function createApi(services: Services, webRoot: string | undefined): Hono
 
   api.use((c, next) => {
     c.header('Cache-Control', 'no-store');
-    // A GPX upload is streamed under its own limit.
-    return c.req.method === 'GET' || c.req.path === '/routes' ? next() : limitJson(c, next);
+    // A GPX upload is streamed under its own limit, and counting a body of known size is slow.
+    const small =
+      c.req.method === 'GET' || Number(c.req.header('content-length')) <= MAX_JSON_BYTES;
+    return small || c.req.path === '/routes' ? next() : limitJson(c, next);
   });
   api.get('/health', (c) => c.json({ status: 'ok' }));
   api.route('/', accountsApi(services));

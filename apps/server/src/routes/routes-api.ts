@@ -38,8 +38,10 @@ function nameFromFile(fileName = ''): string {
 export function routesApi(services: Services): Hono<SignedIn> {
   const { db, limits, now, settings } = services;
 
-  const add = (user_id: string, { track, name }: Gpx): Promise<Route> => {
+  const add = async (user_id: string, { track, name }: Gpx): Promise<Route> => {
     const geometry = measureRoute(track);
+    // Measuring and storing each take a while on a long recording; other requests go in between.
+    await nextTurn();
     const origin = { ...FROM_FILE, user_id, name };
     return db.transaction().execute((trx) => saveRoute(trx, origin, geometry, now()));
   };

@@ -1,7 +1,7 @@
 import { coldest, feelOf, type DescentReading } from '../readings/readings';
 import type { Layering, Need } from './need';
 import { ARM_WARMERS, HANDS, HEAD, JACKET, levelFor, SHELL, type Ladder } from './thresholds';
-import type { Timeline } from './timeline';
+import { raise, type Timeline } from './timeline';
 
 /** What long descents add to the layers that the rider has on there anyway. */
 export function descentLayers(
@@ -15,17 +15,14 @@ export function descentLayers(
   const add = (ladder: Ladder, candidates: readonly DescentReading[]): Layering[] => {
     const worn = wornAs(ladder[0]!.garment)?.levels;
     const levelOn = (descent: DescentReading): number => levelFor(ladder, descent.effectiveC);
-    const short = candidates.filter((descent) =>
-      timeline.stretchesOf(descent).some((stretch) => (worn?.[stretch] ?? 0) < levelOn(descent)),
-    );
+    const short = candidates.filter((descent) => {
+      const { first, end } = timeline.descents.get(descent)!;
+      return (worn ? Math.min(...worn.slice(first, end)) : 0) < levelOn(descent);
+    });
     if (short.length === 0) return [];
 
     const levels = timeline.steady(0);
-    for (const descent of short) {
-      for (const stretch of timeline.stretchesOf(descent)) {
-        levels[stretch] = Math.max(levels[stretch]!, levelOn(descent));
-      }
-    }
+    for (const descent of short) raise(levels, timeline.descents.get(descent)!, levelOn(descent));
     const needs = ladder.slice(0, Math.max(...levels)).map(({ garment, belowC }, index): Need => {
       const own = short.filter((descent) => levelOn(descent) === index + 1);
       const feel = feelOf(coldest(own.length > 0 ? own : short));

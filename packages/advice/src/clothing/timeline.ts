@@ -4,11 +4,23 @@ import type { DescentReading, Milestone, Reading, Readings } from '../readings/r
 /** One value for each stretch of a timeline: the rung of a ladder that is worn, or 0. */
 export type Levels = number[];
 
+/** Stretches from `first` up to, and not including, `end`. */
+export interface Span {
+  first: number;
+  end: number;
+}
+
+export function raise(levels: Levels, { first, end }: Span, level: number): void {
+  for (let index = first; index < end; index++) levels[index] = Math.max(levels[index]!, level);
+}
+
 /** The places where a rider could stop to change. Stretch `i` runs from mark `i` to the next. */
 export class Timeline {
   readonly marks: Milestone[] = [];
   private readonly finish: Milestone;
-  private readonly spans: [first: number, last: number][];
+  private readonly spans: Span[];
+  /** The stretches that each descent takes up. */
+  readonly descents = new Map<DescentReading, Span>();
 
   constructor(private readonly readings: Readings) {
     const { along, descents } = readings;
@@ -26,19 +38,32 @@ export class Timeline {
       if (precedes(this.marks.at(-1)!, mark) && precedes(mark, this.finish)) this.marks.push(mark);
     }
 
-    // A reading stands for the segment that leads up to it, by distance and by time alike.
-    const places = along.map((reading) => this.stretchesAt(reading));
-    this.spans = places.map((place, index) => [
-      Math.min(...places[Math.max(0, index - 1)]!),
-      Math.max(...place),
-    ]);
+    // A reading stands for the segment that leads up to it.
+    this.spans = along.map((reading, index) => this.spanOf(along[index - 1] ?? reading, reading));
+    for (const descent of descents) {
+      const { first, end } = this.spanOf(descent, descent.bottom);
+      const stopsAtBottom = end - 1 > first && this.marks[end - 1] === descent.bottom;
+      this.descents.set(descent, { first, end: stopsAtBottom ? end - 1 : end });
+    }
   }
 
-  private stretchesAt({ km, time }: Milestone): [byKm: number, byTime: number] {
-    return [
-      this.marks.findLastIndex((mark) => mark.km <= km),
-      this.marks.findLastIndex((mark) => mark.time <= time),
-    ];
+  /** The last stretch that begins at or before a distance or a time. */
+  private stretchAt(measure: keyof Milestone, value: number): number {
+    let [low, high] = [0, this.marks.length - 1];
+    while (low < high) {
+      const middle = Math.ceil((low + high) / 2);
+      if (this.marks[middle]![measure] <= value) low = middle;
+      else high = middle - 1;
+    }
+    return low;
+  }
+
+  /** From the stretch in which `from` lies to that of `to`, by distance and by time alike. */
+  private spanOf(from: Milestone, to: Milestone): Span {
+    return {
+      first: Math.min(this.stretchAt('km', from.km), this.stretchAt('time', from.time)),
+      end: Math.max(this.stretchAt('km', to.km), this.stretchAt('time', to.time)) + 1,
+    };
   }
 
   steady(level: number): Levels {
@@ -48,27 +73,14 @@ export class Timeline {
   /** The level that each stretch needs so that no reading goes short. */
   cover(levelAt: (reading: Reading) => number): Levels {
     const levels = this.steady(0);
-    this.readings.along.forEach((reading, index) => {
-      const level = levelAt(reading);
-      const [first, last] = this.spans[index]!;
-      for (let stretch = first; stretch <= last; stretch++) {
-        levels[stretch] = Math.max(levels[stretch]!, level);
-      }
-    });
+    this.readings.along.forEach((reading, index) =>
+      raise(levels, this.spans[index]!, levelAt(reading)),
+    );
     // Nobody strips off at the top of a descent, or stops halfway down it.
-    for (const descent of this.readings.descents) {
-      const stretches = this.stretchesOf(descent);
-      const [first, end] = [stretches[0]!, stretches.at(-1)! + 1];
-      levels.fill(Math.max(...levels.slice(Math.max(0, first - 1), end)), first, end);
+    for (const span of this.descents.values()) {
+      raise(levels, span, Math.max(...levels.slice(Math.max(0, span.first - 1), span.end)));
     }
     return levels;
-  }
-
-  stretchesOf(descent: DescentReading): number[] {
-    const first = Math.min(...this.stretchesAt(descent));
-    return this.marks.flatMap(({ km }, index) =>
-      index === first || (index > first && km < descent.bottom.km) ? [index] : [],
-    );
   }
 
   /** Minutes from one mark to another. The index after the last mark is the finish. */

@@ -1,5 +1,4 @@
 import type { Conditions, Feel } from '@cwg/contracts';
-import moment from 'moment';
 import type { Waypoint } from '../geometry/layout';
 import { DESCENT_KMH } from '../geometry/pace';
 import { RADIANS } from '../geometry/sphere';
@@ -37,7 +36,7 @@ export interface Readings {
 }
 
 export function instantOf(time: number): string {
-  return moment.utc(time).toISOString();
+  return new Date(time).toISOString();
 }
 
 export function crosswindKmh(

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { textStyles, useColors, type ColorRole } from '@/theme/theme';
 
 const BEFORE_UNIT = /(\d) (?=[°%]|(?:km|mm|mph|mi|min|h|m|ft|in|AM|PM|MB)\b)/g;
@@ -20,7 +20,7 @@ export function Copy({
 }: CopyProps): ReactNode {
   const color = useColors()[tone];
   return (
-    <Text style={[textStyles[kind], { color, flexShrink: 1 }, style]} {...rest}>
+    <Text style={[textStyles[kind], styles.copy, { color }, style]} {...rest}>
       {children.replace(BEFORE_UNIT, '$1\u00a0')}
     </Text>
   );
@@ -33,3 +33,5 @@ export function Hint({ children }: { children: string }): ReactNode {
     </Copy>
   );
 }
+
+const styles = StyleSheet.create({ copy: { flexShrink: 1 } });

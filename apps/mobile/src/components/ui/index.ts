@@ -5,7 +5,18 @@ export { Field, Problem } from './field';
 export { GarmentGlyph } from './garment-glyph';
 export { Icon } from './icon';
 export { ItemPage } from './item-page';
-export { Card, Column, Fact, fill, Overline, Row, RowsCard, Section, useCardWidth } from './layout';
+export {
+  BelowTheFold,
+  Card,
+  Column,
+  Fact,
+  fill,
+  Overline,
+  Row,
+  RowsCard,
+  Section,
+  useCardWidth,
+} from './layout';
 export { Awaiting, Notice, Spinner, Tag, Trouble } from './notice';
 export { ListPage, MoreAction, Page } from './page';
 export { TimeField } from './time-field';

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { Children, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { MAX_CONTENT_WIDTH, radius, space, useColors } from '@/theme/theme';
 import { Copy } from './copy';
@@ -8,7 +8,7 @@ interface GroupProps extends ViewProps {
 }
 
 export function Column({ gap = 's', style, ...rest }: GroupProps): ReactNode {
-  return <View style={[{ gap: space[gap] }, style]} {...rest} />;
+  return <View style={[gaps[gap], style]} {...rest} />;
 }
 
 interface RowProps extends GroupProps {
@@ -20,7 +20,7 @@ interface RowProps extends GroupProps {
 export function Row({ gap = 's', wrap, spread, style, ...rest }: RowProps): ReactNode {
   return (
     <View
-      style={[styles.row, { gap: space[gap] }, wrap && styles.wrap, spread && styles.spread, style]}
+      style={[styles.row, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]}
       {...rest}
     />
   );
@@ -28,8 +28,8 @@ export function Row({ gap = 's', wrap, spread, style, ...rest }: RowProps): Reac
 
 export function Card({ gap = 'm', style, ...rest }: GroupProps): ReactNode {
   const { card, line } = useColors();
-  const look = { backgroundColor: card, borderColor: line, gap: space[gap] };
-  return <View style={[styles.card, look, style]} {...rest} />;
+  const look = { backgroundColor: card, borderColor: line };
+  return <View style={[styles.card, gaps[gap], look, style]} {...rest} />;
 }
 
 /** A card of rows that reach its edges, with a rule between them. */
@@ -88,7 +88,16 @@ export function useCardWidth(): number {
   return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 4 * space.l - 2;
 }
 
-export const fill = { flex: 1 } as const;
+/** What lies below the first screenful, drawn just after it so that a tap answers sooner. */
+export function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
+
+export const { fill } = StyleSheet.create({ fill: { flex: 1 } });
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

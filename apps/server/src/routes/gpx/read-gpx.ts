@@ -2,6 +2,7 @@ import type { Track } from '@cwg/advice';
 import { GPX_TOO_LARGE, MAX_GPX_BYTES } from '@cwg/contracts';
 import { DecodeStream } from 'encoding-sniffer';
 import { pipeline } from 'node:stream/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Parser } from 'saxen';
 import { ApiError } from '../../http/api-error';
 import { GpxContent, invalid } from './gpx-content';
@@ -79,6 +80,8 @@ async function parse(chunks: AsyncIterable<string>): Promise<Gpx> {
     } catch (error) {
       refusal = error;
     }
+    // A fast upload arrives megabytes at a time; other requests get their turn in between.
+    await nextTurn();
   }
   if (refusal) throw refusal;
   if (!started) throw invalid('This file is empty. Download or export it again.');

@@ -1,6 +1,7 @@
 import { START_GRACE_MS, type Forecast, type ForecastRequest } from '@cwg/contracts';
 import { randomUUID } from 'expo-crypto';
 import { refreshMe } from '@/features/session/application/session';
+import { asFailure } from '@/infrastructure/failure';
 import { PagedList, usePagedView, type PagedView } from '@/infrastructure/paged-list';
 import { loadForecasts, saveForecasts } from '../data/forecast-cache';
 import {
@@ -47,15 +48,19 @@ export async function refreshNextRide(): Promise<void> {
 /** The last request that got no forecast back. Sending it again must not spend a second unit. */
 let unanswered: { request: string; key: string } | null = null;
 
-export async function runForecast(request: ForecastRequest): Promise<Forecast> {
+export async function runForecast(request: ForecastRequest): Promise<Forecast | 'quota-spent'> {
   const text = JSON.stringify(request);
   if (unanswered?.request !== text) unanswered = { request: text, key: randomUUID() };
   try {
     const forecast = await requestForecast(request, unanswered.key);
     unanswered = null;
     forecastList.put([forecast]);
+    // The cached count must be right even if the network goes before Home is next shown.
+    setTimeout(refreshMe);
     return forecast;
-  } finally {
-    void refreshMe();
+  } catch (error) {
+    if (asFailure(error).code !== 'quota_exceeded') throw error;
+    await refreshMe();
+    return 'quota-spent';
   }
 }

@@ -39,11 +39,15 @@ export async function changePreferences(
   useUnsaved.setState({ patch: null });
 }
 
+const deviceClock24 = getCalendars()[0].uses24hourClock;
+
 /** Figures in the rider's units and on the device's clock. */
 export function useFigures(startAt?: string): Figures {
-  const { units } = usePreferences();
+  // Every row of a list calls this, so it follows the units and nothing else.
+  const saved = useMe(({ me }) => me?.preferences.units) ?? DEFAULT_PREFERENCES.units;
+  const units = useUnsaved(({ patch }) => patch?.units) ?? saved;
   return useMemo(() => {
-    const clock24 = getCalendars()[0].uses24hourClock ?? units === 'metric';
+    const clock24 = deviceClock24 ?? units === 'metric';
     return new Figures({
       units,
       clock24,

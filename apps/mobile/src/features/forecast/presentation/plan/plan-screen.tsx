@@ -1,6 +1,5 @@
 import { SPEED_FIELD } from '@cwg/advice';
 import type { Route } from '@cwg/contracts';
-import { router } from 'expo-router';
 import moment from 'moment';
 import { useState, type ReactNode } from 'react';
 import {
@@ -17,7 +16,6 @@ import {
   Section,
   TimeField,
   useNow,
-  useTask,
 } from '@/components/ui';
 import { useFigures, usePreferences } from '@/features/preferences/application/preferences';
 import { routeList } from '@/features/routes/application/routes';
@@ -25,7 +23,6 @@ import { DeleteRoute } from '@/features/routes/presentation/delete-route';
 import { routeFacts } from '@/features/routes/presentation/route-facts';
 import { durationLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
-import { runForecast } from '../../application/forecasts';
 import {
   DAY_FORMAT,
   durationText,
@@ -33,7 +30,7 @@ import {
   planRide,
   type PlanForm,
 } from '../../application/ride-plan';
-import { PlanOutcome } from './plan-outcome';
+import { ForecastAction } from './forecast-action';
 import { StartFromHere } from './start-from-here';
 
 const words = strings.plan;
@@ -56,28 +53,8 @@ function Plan({ route }: { route: Route }): ReactNode {
   const plan = planRide(form, route, preferences, now);
   const { duration, hillyMin, request } = plan;
 
-  const forecast = useTask(async () => {
-    try {
-      router.push(`/forecast/${(await runForecast(request!)).id}`);
-    } catch (failure) {
-      if ((failure as { code?: string }).code !== 'quota_exceeded') throw failure;
-      router.push('/paywall');
-    }
-  });
-
-  const footer = (
-    <>
-      {forecast.failure && <PlanOutcome routeId={route.id} failure={forecast.failure} />}
-      <Action
-        label={words.submit}
-        busy={forecast.busy}
-        disabled={!request}
-        onPress={forecast.run}
-      />
-    </>
-  );
   return (
-    <Page footer={footer}>
+    <Page footer={<ForecastAction routeId={route.id} request={request} />}>
       <Column gap="hair">
         <Copy kind="heading">{route.name}</Copy>
         <Hint>{routeFacts(route, figures)}</Hint>

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  BelowTheFold,
   Card,
   Column,
   Copy,
@@ -46,10 +47,39 @@ function HeadlineCard({ forecast, figures, stops }: TabProps & { stops: StopView
   );
 }
 
+function Stops({ stops, figures }: { stops: StopView[]; figures: TabProps['figures'] }): ReactNode {
+  return (
+    <Section title={words.changes}>
+      <RowsCard>
+        {stops.map(({ km, time, lines }) => (
+          <Column key={km} gap="hair" style={styles.stop}>
+            <Copy
+              kind="smallStrong"
+              tone="accent"
+            >{`${time} · ${figures.of('distance', km)}`}</Copy>
+            {lines.map((line) => (
+              <Copy key={line}>{line}</Copy>
+            ))}
+          </Column>
+        ))}
+      </RowsCard>
+    </Section>
+  );
+}
+
 export function WearTab({ forecast, figures }: TabProps): ReactNode {
   const [packing, setPacking] = useState(false);
   const { cautions, bySlot, byPacking, stops } = wearView(forecast, figures);
   const nothingToPack = byPacking.every(({ items }) => items[0]!.carried === 'always');
+  const [first, ...rest] = (packing ? byPacking : bySlot).map(({ title, items }) => (
+    <Section key={title} title={title}>
+      <RowsCard>
+        {items.map((item) => (
+          <ItemRow key={item.item} item={item} figures={figures} />
+        ))}
+      </RowsCard>
+    </Section>
+  ));
 
   return (
     <>
@@ -61,32 +91,11 @@ export function WearTab({ forecast, figures }: TabProps): ReactNode {
       ))}
       <SwitchLine label={words.packing} on={packing} onChange={setPacking} />
       {packing && nothingToPack && <Hint>{words.nothingToPack}</Hint>}
-      {(packing ? byPacking : bySlot).map(({ title, items }) => (
-        <Section key={title} title={title}>
-          <RowsCard>
-            {items.map((item) => (
-              <ItemRow key={item.item} item={item} figures={figures} />
-            ))}
-          </RowsCard>
-        </Section>
-      ))}
-      {stops.length > 0 && (
-        <Section title={words.changes}>
-          <RowsCard>
-            {stops.map(({ km, time, lines }) => (
-              <Column key={km} gap="hair" style={styles.stop}>
-                <Copy
-                  kind="smallStrong"
-                  tone="accent"
-                >{`${time} · ${figures.of('distance', km)}`}</Copy>
-                {lines.map((line) => (
-                  <Copy key={line}>{line}</Copy>
-                ))}
-              </Column>
-            ))}
-          </RowsCard>
-        </Section>
-      )}
+      {first}
+      <BelowTheFold>
+        {rest}
+        {stops.length > 0 && <Stops stops={stops} figures={figures} />}
+      </BelowTheFold>
     </>
   );
 }

@@ -1,0 +1,88 @@
+import { test as base, expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { northboundGpx } from '../../apps/server/test/support/gpx';
+import { BUILT, runServer } from '../../apps/server/test/support/server-process';
+
+export const SHARED_GPX = fileURLToPath(new URL('../../../shared/gpx/', import.meta.url));
+export const hasSharedGpx = existsSync(SHARED_GPX);
+
+const MILD = {
+  tempC: 15,
+  windKmh: 0,
+  windFromDeg: 0,
+  precipProbPct: 0,
+  precipMmH: 0,
+  humidityPct: 70,
+  uvIndex: 1,
+};
+
+/** What a rider does, on one page. */
+export function riderOn(page, url) {
+  const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+  const tab = (name) => page.getByRole('tab', { name });
+  const text = (words) => page.getByText(words).filter({ visible: true });
+  const pick = async (file) => {
+    const chooser = page.waitForEvent('filechooser');
+    await button('Choose a GPX file').click();
+    const isContent = file.startsWith('<');
+    await (
+      await chooser
+    ).setFiles(
+      isContent ? { name: 'ride.gpx', mimeType: 'text/xml', buffer: Buffer.from(file) } : file,
+    );
+  };
+  return {
+    button,
+    tab,
+    text,
+    pick,
+    radio: (name) => page.getByRole('radio', { name, exact: true }),
+    back: () => button('Back').click(),
+    async signIn(email = `${randomUUID()}@example.com`) {
+      await page.goto(url);
+      await page.getByLabel('E-mail').fill(email);
+      await page.getByLabel('Password').fill('a long password');
+      await button('Continue').click();
+      await expect(text('Your rides')).toBeVisible();
+      return email;
+    },
+    /** From Home to Plan Ride, with a file's path or content. */
+    async importRoute(file = northboundGpx(42)) {
+      await button(/^Import (a )?GPX/).click();
+      await pick(file);
+      await expect(button('Forecast')).toBeVisible();
+    },
+    async forecast() {
+      await button('Forecast').click();
+      await expect(text('At the start').first()).toBeVisible();
+    },
+  };
+}
+
+/** Each test has the built demo server to itself, with fixed weather that it can set. */
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: async ({}, provide) => {
+    const dir = mkdtempSync(join(tmpdir(), 'cwg-e2e-'));
+    const WEATHER_FIXTURE = join(dir, 'weather.json');
+    const setWeather = (values) =>
+      writeFileSync(WEATHER_FIXTURE, JSON.stringify({ ...MILD, ...values }));
+    setWeather({});
+    const server = runServer([...BUILT, '--demo'], { PORT: '0', DATA_DIR: dir, WEATHER_FIXTURE });
+    await provide({ url: await server.listening(), setWeather });
+    await server.stop();
+    rmSync(dir, { recursive: true });
+  },
+  rider: async ({ page, server }, provide) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await provide(riderOn(page, server.url));
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
