@@ -120,6 +120,7 @@ describe.skipIf(!hasSharedGpx)('on real routes', () => {
     });
     expect(advice.pocketed).toEqual(['arm-warmers', 'full-gloves', 'knee-warmers', 'vest']);
     expect(advice.item('vest').reason).toMatch(/^Feels like 7 °C on the descent/);
+    expect(advice.item('arm-warmers').note).toMatch(/^Also for descending/);
     // The Cormet de Roselend, at km 80: things go on at the top and come off at the bottom.
     const actionsAt = (km) =>
       advice.changes.filter((c) => Math.abs(c.km - km) < 1).map((c) => c.action);

@@ -46,6 +46,7 @@ const remarkSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('substitute'), of: garmentSchema, with: garments, fit: fitSchema }),
   z.object({ kind: z.literal('other-will-do'), other: garmentSchema }),
   z.object({ kind: z.literal('easier-way'), instead: garments }),
+  z.object({ kind: z.literal('also-descending'), feelsLikeC: z.number() }),
   z.object({ kind: z.literal('can-open'), at: instant }),
   z.object({ kind: z.enum(['insulated', 'replaces-packable-vest', 'descent-only', 'rain-first']) }),
 ]);

@@ -41,9 +41,10 @@ async function exchange(request: AxiosRequestConfig): Promise<AxiosResponse<unkn
 
 export async function send(request: AxiosRequestConfig): Promise<unknown> {
   const sentAs = bearer;
-  const { status, data } = await exchange(request);
-  // An answer for a rider who has since signed out must not reach the stores or the cache.
-  if (sentAs && sentAs !== bearer) throw new Failure('unauthorized', strings.failures.signedOut);
+  const { status, data } = await exchange(request).finally(() => {
+    // The outcome for a rider who has since signed out must not reach the stores or the cache.
+    if (sentAs && sentAs !== bearer) throw new Failure('unauthorized', strings.failures.signedOut);
+  });
   if (status < 300) return data;
 
   const refusal = errorBodySchema.safeParse(data).data?.error;

@@ -1,6 +1,6 @@
-import { asFailure, type Failure } from './failure';
+import type { Failure } from './failure';
 import { useNetwork } from './http';
-import { riderStore, type Store } from './rider-store';
+import { recordFailure, riderStore, type Store } from './rider-store';
 
 interface Identified {
   /** Ids rise with time, so they order a list and serve as its cursor. */
@@ -75,7 +75,7 @@ export class PagedList<Item extends Identified> {
       const joinsUp = !startOver && cursor !== undefined && nextCursor && before.has(nextCursor);
       this.useState.setState({ cursor: joinsUp ? cursor : nextCursor, failure: null });
     } catch (error) {
-      this.fail(error);
+      recordFailure(this.useState, error);
     }
   }
 
@@ -87,13 +87,8 @@ export class PagedList<Item extends Identified> {
       this.put(items, ({ id }) => id < cursor && id >= (nextCursor ?? ''));
       this.useState.setState({ cursor: nextCursor, failure: null });
     } catch (error) {
-      this.fail(error);
+      recordFailure(this.useState, error);
     }
-  }
-
-  private fail(error: unknown): void {
-    const failure = asFailure(error);
-    if (failure.code !== 'unauthorized') this.useState.setState({ failure });
   }
 }
 

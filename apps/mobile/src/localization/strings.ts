@@ -187,6 +187,7 @@ export const strings = {
     rain: 'Rain',
     chance: 'Chance',
     intensity: 'Intensity',
+    dry: 'No rain is expected.',
     noRain: (chance: number): string => `No rain is expected. The chance peaks at ${chance} %.`,
     shower: (time: string, rate: string, chance: number): string =>
       `Rain around ${time}, at ${rate}. The chance peaks at ${chance} %.`,
@@ -194,7 +195,7 @@ export const strings = {
       `Rain between ${from} and ${to}, heaviest at ${time} with ${rate}. The chance peaks at ${chance} %.`,
     wind: 'Wind',
     windFrom: 'From',
-    windEffect: 'For you',
+    windEffect: 'Effect',
     allSegments: (total: number): string => `Show all ${total} segments`,
     windEffects: { head: 'Head', tail: 'Tail', cross: 'Cross', calm: 'Calm' },
     compass: ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'],

@@ -23,7 +23,7 @@ export function MainTabs(): ReactNode {
         tabBarActiveTintColor: accent,
         tabBarInactiveTintColor: quiet,
         tabBarStyle: { backgroundColor: card, height: BAR_HEIGHT + bottom },
-        tabBarLabelStyle: { fontFamily: fonts.strong, fontSize: 12, lineHeight: 16 },
+        tabBarLabelStyle: { fontFamily: fonts.strong, fontSize: 11, lineHeight: 16 },
         // Four labels share one line; iOS enlarges them on a long press instead.
         tabBarAllowFontScaling: false,
       }}

@@ -3,6 +3,7 @@ import { Hono, type Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
+import { existsSync } from 'node:fs';
 import { accountsApi } from '../accounts/accounts-api';
 import { riderFor, type SignedIn } from '../accounts/sessions';
 import { billingApi } from '../billing/billing-api';
@@ -41,7 +42,7 @@ export function createApi(services: Services, webRoot: string | undefined): Hono
     }),
   );
   if (settings.CORS_ORIGINS) api.use(cors({ origin: settings.CORS_ORIGINS, maxAge: 600 }));
-  if (webRoot) api.route('/', webApp(webRoot));
+  if (webRoot && existsSync(webRoot)) api.route('/', webApp(webRoot));
 
   api.use((c, next) => {
     c.header('Cache-Control', 'no-store');

@@ -2,7 +2,7 @@ import { getRequestListener } from '@hono/node-server';
 import type { Hono } from 'hono';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { isIPv6, type AddressInfo } from 'node:net';
+import { isIPv6, type AddressInfo, type Socket } from 'node:net';
 import { SettingsError } from '../settings';
 
 const DRAIN_MS = 10_000;
@@ -15,6 +15,10 @@ export interface Listener {
 
 export async function listen(app: Hono, host: string, port: number): Promise<Listener> {
   const server = createServer(getRequestListener(app.fetch));
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
   await once(server.listen(port, host), 'listening').catch(({ message }: Error) => {
     throw new SettingsError(`Cannot listen at this HOST and PORT: ${message}`);
   });
@@ -22,6 +26,8 @@ export async function listen(app: Hono, host: string, port: number): Promise<Lis
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${bound}`,
     async close() {
+      // Browsers open spare connections, which Node does not count as idle.
+      for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
       const sweep = setInterval(() => server.closeIdleConnections(), 50);
       const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
       await once(server.close(), 'close');

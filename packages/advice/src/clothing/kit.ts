@@ -63,6 +63,11 @@ function itemFor(item: Garment, uses: readonly Use[], keptOn: boolean, context: 
     fit: substitute!.fit,
   }));
   if (main.need.remark && !main.substitute) remarks.push(main.need.remark);
+  // Without this, a stop at a summit would not match the reason, which names another place.
+  const descent = uses.find(({ need }) => need.cause.kind === 'descent')?.need.cause;
+  if (descent?.kind === 'descent' && main.need.cause.kind !== 'descent' && !keptOn) {
+    remarks.push({ kind: 'also-descending', feelsLikeC: descent.feel.feelsLikeC });
+  }
   const whyKeptOn = [main, ...uses].find(({ need }) => need.remarkIfKeptOn)?.need.remarkIfKeptOn;
   if (packOnly && keptOn && whyKeptOn) remarks.push(whyKeptOn);
   if (packOnly && isAwkward(item)) {

@@ -28,6 +28,8 @@ function sentenceFor(remark: Remark, figures: Figures): string {
         : 'Awkward to change by the road. Easier: wear all the way, and unzip when warm.';
     case 'can-open':
       return `Not worth a stop, but you can open up or do without around ${figures.time(remark.at)}.`;
+    case 'also-descending':
+      return `Also for descending, when it feels like ${figures.of('temperature', remark.feelsLikeC)}.`;
     case 'insulated':
       return 'Choose the insulated kind.';
     case 'descent-only':

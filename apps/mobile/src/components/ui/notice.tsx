@@ -56,7 +56,11 @@ export function Trouble({ failure, showingSaved, onRetry }: TroubleProps): React
 export function Spinner(): ReactNode {
   const { quiet } = useColors();
   return (
-    <ActivityIndicator aria-label={strings.common.loading} color={quiet} style={styles.spinner} />
+    <ActivityIndicator
+      accessibilityLabel={strings.common.loading}
+      color={quiet}
+      style={styles.spinner}
+    />
   );
 }
 

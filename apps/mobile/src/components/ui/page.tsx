@@ -24,7 +24,7 @@ interface PageProps {
 
 function Title({ children }: { children: string }): ReactNode {
   return (
-    <Copy kind="headline" role="heading">
+    <Copy kind="headline" role="heading" maxFontSizeMultiplier={1.5}>
       {children}
     </Copy>
   );

@@ -27,5 +27,7 @@ export function TimeField({ label, value, shown, onChange }: TimeFieldProps): Re
       <Action look="outline" label={shown} onPress={() => DateTimePickerAndroid.open(picker)} />
     );
   }
-  return <DateTimePicker {...picker} display="compact" accentColor={accent} aria-label={label} />;
+  return (
+    <DateTimePicker {...picker} display="compact" accentColor={accent} accessibilityLabel={label} />
+  );
 }

@@ -1,8 +1,8 @@
 import { connectionsSchema, type Connections } from '@cwg/contracts';
 import { routeList } from '@/features/routes/application/routes';
 import { readCached, writeCached } from '@/infrastructure/cache';
-import { asFailure, type Failure } from '@/infrastructure/failure';
-import { riderStore } from '@/infrastructure/rider-store';
+import type { Failure } from '@/infrastructure/failure';
+import { recordFailure, riderStore } from '@/infrastructure/rider-store';
 import { fetchConnections, requestDisconnection, requestSync } from '../data/connections-api';
 
 export const useConnections = riderStore<{ overview: Connections | null; failure: Failure | null }>(
@@ -37,8 +37,7 @@ async function follow(call: Promise<Connections>): Promise<void> {
   try {
     keepConnections(await call);
   } catch (error) {
-    const failure = asFailure(error);
-    if (failure.code !== 'unauthorized') useConnections.setState({ failure });
+    recordFailure(useConnections, error);
   }
 }
 

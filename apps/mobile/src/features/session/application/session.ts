@@ -1,9 +1,9 @@
 import { meSchema, type Credentials, type Me } from '@cwg/contracts';
 import { create } from 'zustand';
 import { readCached, writeCached } from '@/infrastructure/cache';
-import { asFailure, type Failure } from '@/infrastructure/failure';
+import type { Failure } from '@/infrastructure/failure';
 import { authorizeCalls } from '@/infrastructure/http';
-import { forgetRider, riderStore } from '@/infrastructure/rider-store';
+import { forgetRider, recordFailure, riderStore } from '@/infrastructure/rider-store';
 import { secretStorage } from '@/infrastructure/secret-storage';
 import { fetchMe, requestDeletion, requestToken, revokeToken } from '../data/session-api';
 
@@ -39,7 +39,7 @@ export async function refreshMe(): Promise<void> {
     if (askedAt === revision) keepMe(me);
     else await refreshMe();
   } catch (error) {
-    if (useSession.getState().status === 'signed-in') useMe.setState({ failure: asFailure(error) });
+    recordFailure(useMe, error);
   }
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Column, Copy, Row, useCardWidth } from '@/components/ui';
+import { Column, Copy, Hint, Row, useCardWidth } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { useColors } from '@/theme/theme';
 import { linePath, scale } from '../plotting';
@@ -61,20 +61,10 @@ export function FeelTrend({
           />
         ))}
       </Svg>
-      <Row spread>
-        <Copy kind="smallStrong" style={keepWhole}>
-          {start}
-        </Copy>
-        <Copy kind="small" tone="quiet" style={centred}>
-          {strings.wear.trend}
-        </Copy>
-        <Copy kind="smallStrong" style={keepWhole}>
-          {finish}
-        </Copy>
+      <Row spread wrap gap="xs">
+        <Hint>{strings.wear.trend}</Hint>
+        <Copy kind="smallStrong">{start === finish ? start : `${start} → ${finish}`}</Copy>
       </Row>
     </Column>
   );
 }
-
-const keepWhole = { flexShrink: 0 } as const;
-const centred = { textAlign: 'center' } as const;

@@ -49,9 +49,12 @@ export function weatherLine(forecast: Forecast, figures: Figures): string {
   const points = ridePoints(forecast);
   const feels = points.map(({ feelsLikeC }) => feelsLikeC);
   const descending = Math.min(
-    ...forecast.recommendation.items.map(({ cause }) =>
+    ...forecast.recommendation.items.flatMap(({ cause, remarks }) => [
       cause.kind === 'descent' ? cause.feel.feelsLikeC : Infinity,
-    ),
+      ...remarks.map((remark) =>
+        remark.kind === 'also-descending' ? remark.feelsLikeC : Infinity,
+      ),
+    ]),
   );
   const colder = descending <= Math.min(...feels) - 1;
   return [

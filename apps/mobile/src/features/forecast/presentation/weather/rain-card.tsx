@@ -31,6 +31,13 @@ export function RainCard({ forecast, figures }: TabProps): ReactNode {
   const { water, text } = useColors();
   const { distanceKm, durationMin, startAt } = forecast;
   const points = ridePoints(forecast);
+  if (points.every(({ precipProbPct, precipMmH }) => precipProbPct === 0 && precipMmH === 0)) {
+    return (
+      <Card>
+        <Copy>{words.dry}</Copy>
+      </Card>
+    );
+  }
   const shown = (mmH: number): number => figures.fromMetric('rain', mmH);
   const ticks = ticksOver(0, shown(Math.max(LEAST_AXIS_MM_H, ...points.map((p) => p.precipMmH))));
   const along = [0, 0.5, 1].map((share) => ({
