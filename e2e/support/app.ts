@@ -1,24 +1,15 @@
 import { test as base, expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { northboundGpx } from '../../apps/server/test/support/gpx';
 import { BUILT, runServer } from '../../apps/server/test/support/server-process';
+import { weatherFixture } from '../../apps/server/test/support/weather-fixture';
 
 export const SHARED_GPX = fileURLToPath(new URL('../../../shared/gpx/', import.meta.url));
 export const hasSharedGpx = existsSync(SHARED_GPX);
-
-const MILD = {
-  tempC: 15,
-  windKmh: 0,
-  windFromDeg: 0,
-  precipProbPct: 0,
-  precipMmH: 0,
-  humidityPct: 70,
-  uvIndex: 1,
-};
 
 /** What a rider does, on one page. */
 export function riderOn(page, url) {
@@ -68,10 +59,7 @@ export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   server: async ({}, provide) => {
     const dir = mkdtempSync(join(tmpdir(), 'cwg-e2e-'));
-    const WEATHER_FIXTURE = join(dir, 'weather.json');
-    const setWeather = (values) =>
-      writeFileSync(WEATHER_FIXTURE, JSON.stringify({ ...MILD, ...values }));
-    setWeather({});
+    const { WEATHER_FIXTURE, setWeather } = weatherFixture(dir);
     const server = runServer([...BUILT, '--demo'], { PORT: '0', DATA_DIR: dir, WEATHER_FIXTURE });
     await provide({ url: await server.listening(), setWeather });
     await server.stop();

@@ -24,7 +24,13 @@ test('acceptance 1 and 3: empty screens say what to do, and a bad file says why'
 });
 
 test('a wet, cold ride on all three tabs, then in History and Patterns', async () => {
-  backend().setWeather({ tempC: 5, windKmh: 20, precipProbPct: 60, precipMmH: 1.2 });
+  backend().setWeather({
+    tempC: 5,
+    windKmh: 20,
+    precipProbPct: 60,
+    precipMmH: 1.2,
+    humidityPct: null,
+  });
   await forecastARide();
   expect(await seen('Rain jacket, tights and long sleeves')).toBeOnTheScreen();
   await tap(/^Jacket/);

@@ -58,7 +58,8 @@ export type Environment = Record<string, string | undefined>;
 
 export function readSettings(environment: Environment, demo: boolean): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const parsed = environmentSchema.safeParse(given);
+  // The demo's free Pro and made-up athletes stay out of a real server's database.
+  const parsed = environmentSchema.safeParse({ ...(demo && { DATA_DIR: 'data/demo' }), ...given });
   if (!parsed.success) {
     const problems = parsed.error.issues.map(({ path, message }) => `${path[0]} ${message}.`);
     throw new SettingsError(problems.join('\n'));

@@ -1,6 +1,4 @@
-import { writeFileSync } from 'node:fs';
 import { Agent, request } from 'node:http';
-import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { version } from '../../../package.json';
@@ -9,13 +7,12 @@ import { northboundGpx } from './support/gpx';
 import { riderWithRoute } from './support/rides';
 import { POSTGRES_URL, scratchStore } from './support/scratch-store';
 import { FROM_SOURCE, runServer } from './support/server-process';
-import { MILD } from './support/test-server';
+import { weatherFixture } from './support/weather-fixture';
 
 /** Starts server processes that share one store. */
 async function cluster() {
   const store = await scratchStore();
-  const WEATHER_FIXTURE = join(store.dir, 'weather.json');
-  writeFileSync(WEATHER_FIXTURE, JSON.stringify(MILD));
+  const { WEATHER_FIXTURE } = weatherFixture(store.dir);
   const started = [];
   onTestFinished(async () => {
     await Promise.all(started.map((server) => server.stop('SIGKILL')));

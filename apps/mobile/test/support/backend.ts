@@ -1,20 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { createServer, request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-
-const MILD = {
-  tempC: 15,
-  windKmh: 0,
-  windFromDeg: 0,
-  precipProbPct: 0,
-  precipMmH: 0,
-  humidityPct: null,
-  uvIndex: 1,
-};
+import { weatherFixture } from '../../../server/test/support/weather-fixture';
 
 /**
  * The real demo server, behind a line that a test can cut. `line` says what happens to a call:
@@ -22,10 +13,7 @@ const MILD = {
  */
 export async function startBackend() {
   const dir = mkdtempSync(join(tmpdir(), 'cwg-app-'));
-  const WEATHER_FIXTURE = join(dir, 'weather.json');
-  const setWeather = (values) =>
-    writeFileSync(WEATHER_FIXTURE, JSON.stringify({ ...MILD, ...values }));
-  setWeather({});
+  const { WEATHER_FIXTURE, setWeather } = weatherFixture(dir);
   const server = spawn(process.execPath, ['--import', 'tsx', '../server/src/main.ts', '--demo'], {
     env: { PORT: '0', DATA_DIR: dir, WEATHER_FIXTURE },
     stdio: ['ignore', 'pipe', 'inherit'],

@@ -1,5 +1,3 @@
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
 import { openDatabase } from '../../src/database/open-database';
@@ -7,19 +5,10 @@ import { readSettings } from '../../src/settings';
 import { startServer } from '../../src/start-server';
 import { clientFor, signIn } from './client';
 import { scratchStore } from './scratch-store';
+import { weatherFixture } from './weather-fixture';
 
 /** A Wednesday. */
 export const NOW = '2027-01-06T08:00:00.000Z';
-
-export const MILD = {
-  tempC: 15,
-  windKmh: 0,
-  windFromDeg: 0,
-  precipProbPct: 0,
-  precipMmH: 0,
-  humidityPct: 70,
-  uvIndex: 1,
-};
 
 /**
  * A real server on a real database and a loopback port, stopped when the test ends. Its weather
@@ -27,13 +16,11 @@ export const MILD = {
  */
 export async function testServer({ settings = {}, demo = false, now = NOW } = {}) {
   const store = await scratchStore();
-  const fixture = join(store.dir, 'weather.json');
-  const setWeather = (values) => writeFileSync(fixture, JSON.stringify({ ...MILD, ...values }));
-  setWeather({});
+  const { WEATHER_FIXTURE, setWeather } = weatherFixture(store.dir);
 
   const environment = {
     ...store.settings,
-    ...(!('WEATHER_DIR' in settings) && { WEATHER_FIXTURE: fixture }),
+    ...(!('WEATHER_DIR' in settings) && { WEATHER_FIXTURE }),
     ...settings,
   };
   let time = Date.parse(now);
