@@ -164,6 +164,16 @@ describe('hills', () => {
     expect(descentsOf([0, 900], [2, 750], [2.3, 765], [4, 620])).toEqual([[0, 4]]);
   });
 
+  test('of hundreds of descents, the 100 deepest are read', () => {
+    const pieces = Array.from({ length: 300 }, (_, n) =>
+      northbound(1, (km) => 2000 - km * (300 + n)),
+    );
+    const { descents } = layOutRide(courseOf(...pieces));
+    expect(descents.map(({ km }) => Math.round(km))).toEqual(
+      Array.from({ length: 100 }, (_, n) => 200 + n),
+    );
+  });
+
   test('noise makes no gain and no hills, and a pass keeps its gain', () => {
     const flat = surveyTrack(trackOf(northbound(40, (km) => 50 + noisy(km))));
     expect(flat.gainM).toBeLessThan(20);

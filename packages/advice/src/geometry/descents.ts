@@ -8,10 +8,13 @@ const BUMP_M = 30;
 const FALLING_M_PER_KM = 20;
 /** Stored heights and distances are rounded; a drop right on a limit still counts. */
 const SLACK_M = 0.05;
+/** Only faulty heights give more, and each costs a reading. The deepest are kept. */
+const MAX_DESCENTS = 100;
 
 export interface Drop {
   topKm: number;
   bottomKm: number;
+  dropM: number;
 }
 
 type Surveyed = CoursePoint & { eleM: number };
@@ -71,7 +74,11 @@ function dropsIn(downhill: readonly Surveyed[]): Drop[] {
   const [top, bottom] = steepest(road, FALLING_M_PER_KM);
   return [
     ...dropsIn(downhill.slice(0, deepest[0] + top + 1)),
-    { topKm: road[top]!.km, bottomKm: road[bottom]!.km },
+    {
+      topKm: road[top]!.km,
+      bottomKm: road[bottom]!.km,
+      dropM: road[top]!.eleM - road[bottom]!.eleM,
+    },
     ...dropsIn(downhill.slice(deepest[0] + bottom)),
   ];
 }
@@ -81,5 +88,8 @@ export function longDescents(course: Course): Drop[] {
   return course.pieces
     .map((piece) => piece.filter((point): point is Surveyed => point.eleM !== null))
     .flatMap(downhills)
-    .flatMap(dropsIn);
+    .flatMap(dropsIn)
+    .sort((a, b) => b.dropM - a.dropM)
+    .slice(0, MAX_DESCENTS)
+    .sort((a, b) => a.topKm - b.topKm);
 }

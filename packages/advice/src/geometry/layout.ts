@@ -83,14 +83,15 @@ export function layOutRide(course: Course): RideLayout {
   const drops = longDescents(course);
   const edges = drops.flatMap(({ topKm, bottomKm }) => [topKm, bottomKm]);
   const parts = drops.length > 0 ? cutCourse(course, edges) : [];
-  const wholeRide = flatEquivalentKm(course);
-  const shareAt = (km: number): number => flatEquivalentKm(course, km) / wholeRide;
-  const descents = drops.map(({ topKm, bottomKm }, index): DescentTop => {
+  let soFar = 0;
+  const partEnds = parts.map((part) => (soFar += flatEquivalentKm(part)));
+  const shareAfter = (part: number): number => partEnds[part]! / soFar;
+  const descents = drops.map(({ bottomKm }, index): DescentTop => {
     const road = parts[2 * index + 1]!;
     return {
-      ...waypoint(firstPoint(road), road, shareAt(topKm)),
+      ...waypoint(firstPoint(road), road, shareAfter(2 * index)),
       terrain: 'descent',
-      bottom: { km: round(bottomKm, 3), timeShare: shareAt(bottomKm) },
+      bottom: { km: round(bottomKm, 3), timeShare: shareAfter(2 * index + 1) },
     };
   });
 

@@ -35,11 +35,10 @@ const SLOWNESS_BY_PERMILLE = Array.from(
   (_, index) => FLAT_KMH / speedOn((index - STEEPEST_PERMILLE) / 1000),
 );
 
-/** The distance on the flat that takes as long as the course up to `untilKm`. */
-export function flatEquivalentKm(course: Course, untilKm = Infinity): number {
+/** The distance on the flat that takes as long as the course. */
+export function flatEquivalentKm(course: Course): number {
   let total = 0;
-  for (const piece of course.pieces) {
-    const road = piece.filter(({ km }) => km <= untilKm);
+  for (const road of course.pieces) {
     let from = road[0]!;
     for (const to of road) {
       const km = to.km - from.km;
