@@ -6,6 +6,12 @@ import { isIPv6, type AddressInfo, type Socket } from 'node:net';
 import { SettingsError } from '../settings';
 
 const DRAIN_MS = 10_000;
+const TIMEOUTS = {
+  /** Longer than a proxy keeps an idle connection, so that it never reuses one as it closes. */
+  keepAliveTimeout: 125_000,
+  /** The largest upload, on a slow line. */
+  requestTimeout: 20 * 60_000,
+};
 
 export interface Listener {
   url: string;
@@ -14,7 +20,7 @@ export interface Listener {
 }
 
 export async function listen(app: Hono, host: string, port: number): Promise<Listener> {
-  const server = createServer(getRequestListener(app.fetch));
+  const server = createServer(TIMEOUTS, getRequestListener(app.fetch));
   const sockets = new Set<Socket>();
   server.on('connection', (socket) => {
     sockets.add(socket.once('close', () => sockets.delete(socket)));
