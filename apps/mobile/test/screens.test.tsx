@@ -198,3 +198,35 @@ test('Connect returns through the deep link, which is worthless to another app',
   await go(link.replace('cyclingweathergear:/', ''));
   expect(await seen(/^That link has expired/)).toBeOnTheScreen();
 });
+
+test('acceptance 5, quota exhausted: the paywall opens, and subscribing gets past it', async () => {
+  await forecastARide();
+  const { runForecast, forecastList } = jest.requireActual(
+    '@/features/forecast/application/forecasts',
+  );
+  const { routeId, startAt, effort, direction } = forecastList.useState.getState().items[0];
+  for (let run = 0; run < 19; run++) await runForecast({ routeId, startAt, effort, direction });
+  await go(`/plan/${routeId}`);
+  await tap('Forecast');
+  expect(await seen(/^You have used this week’s free forecasts/)).toBeOnTheScreen();
+  await tap('Subscribe');
+  await tap('Forecast');
+  expect(await seen('At the start')).toBeOnTheScreen();
+});
+
+test('Home shows a sync’s progress, and asks to reconnect an expired platform', async () => {
+  await signIn();
+  const { useConnections } = jest.requireActual('@/features/connections/application/connections');
+  await waitFor(() => expect(useConnections.getState().overview).not.toBeNull());
+  backend().line = () => 'down';
+  const connections = [
+    { id: 'a', platform: 'strava', status: 'connected', progress: { done: 120, total: 500 } },
+    { id: 'b', platform: 'komoot', status: 'expired', progress: null },
+  ];
+  act(() =>
+    useConnections.setState(({ overview }) => ({ overview: { ...overview, connections } })),
+  );
+  expect(await seen('Strava · Syncing: 120 of 500 routes')).toBeOnTheScreen();
+  await tap('Reconnect Komoot');
+  expect(await seen('Expired')).toBeOnTheScreen();
+});

@@ -15,7 +15,7 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const ATHLETE = '7';
 /** Never called: tests take the path of a callback to the server's real address. */
-export const PUBLIC_URL = 'https://rides.example';
+const PUBLIC_URL = 'https://rides.example';
 
 /** How each kind of call looks in the stand-in's log, on any platform. */
 export const CALLS = {

@@ -1,7 +1,7 @@
 import { decodeField, scanFields, UnsupportedGrib, type ByteSource } from '../../src';
 
 /** Fails loudly, with no GribError, where the reader asks for bytes that are not there. */
-export function bufferSource(bytes: Buffer): ByteSource {
+function bufferSource(bytes: Buffer): ByteSource {
   return {
     size: bytes.length,
     read: async (offset, length) => {

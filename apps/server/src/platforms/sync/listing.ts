@@ -3,7 +3,7 @@ import type { AthleteApi, Listing } from '../adapters/adapter';
 import { isFault, PlatformError } from '../platform-error';
 
 export const MAX_PAGES = 500;
-export const MAX_ITEMS = 50_000;
+const MAX_ITEMS = 50_000;
 
 export interface Listed<Item> {
   /** By external id, since an item can slip onto two pages. */

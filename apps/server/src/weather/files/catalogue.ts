@@ -5,7 +5,7 @@ import { mergeRuns, runKeyOf, runsOf, type Run } from './runs';
 import { FileFailure, indexFile, MAX_FIELDS_PER_FILE, type WeatherField } from './weather-file';
 
 /** About five weeks of GFS at one file a step. */
-export const MAX_FILES = 20_000;
+const MAX_FILES = 20_000;
 
 export interface Problem {
   reason: string;
