@@ -23,7 +23,7 @@ interface Source<Item> {
   fetchPage(cursor?: string): Promise<{ items: Item[]; nextCursor: string | null }>;
   fetchOne(id: string): Promise<Item>;
   load(): Promise<Item[] | undefined>;
-  save(all: Item[], changed: Item[]): Promise<void>;
+  save(all: Item[], added: Item[]): Promise<void>;
 }
 
 /** A server list that shows from the cache at once, then refreshes a page at a time. */
@@ -61,7 +61,8 @@ export class PagedList<Item extends Identified> {
   }
 
   put(fresh: Item[], isGone?: (item: Item) => boolean): void {
-    void this.source.save(this.show(fresh, isGone), fresh);
+    const added = fresh.filter(({ id }) => !this.find(id));
+    void this.source.save(this.show(fresh, isGone), added);
   }
 
   /** `startOver` also forgets older pages, after the server may have removed items anywhere. */

@@ -10,7 +10,8 @@ export async function loadForecasts(): Promise<Forecast[] | undefined> {
   return forecasts.length > 0 ? forecasts : undefined;
 }
 
-export async function saveForecasts(_all: Forecast[], changed: Forecast[]): Promise<void> {
-  await Promise.all(changed.map((forecast) => writeCached(GROUP + forecast.id, forecast)));
+/** A forecast never changes, so each is written once. */
+export async function saveForecasts(_all: Forecast[], added: Forecast[]): Promise<void> {
+  await Promise.all(added.map((forecast) => writeCached(GROUP + forecast.id, forecast)));
   await trimCached(GROUP, (oldestFirst) => oldestFirst.slice(-MAX_CACHED));
 }
