@@ -36,11 +36,7 @@ test('acceptance 10, offline history: past forecasts open and new ones are block
   page,
   server,
 }) => {
-  await rider.signIn();
-  await rider.importRoute();
-  await rider.forecast();
-  await rider.back();
-  await rider.back();
+  await rider.rideOnce();
   await expect(rider.text('19 of 20')).toBeVisible();
 
   // A phone has the app's own files on board; only the API is out of reach.
@@ -89,11 +85,7 @@ test('signing out and deleting the account leave only the device id, and its quo
   rider,
   page,
 }) => {
-  await rider.signIn();
-  await rider.importRoute();
-  await rider.forecast();
-  await rider.back();
-  await rider.back();
+  await rider.rideOnce();
   await rider.tab('Account').click();
   await rider.button('Sign out').click();
   await expect(rider.button('Continue')).toBeVisible();

@@ -67,11 +67,7 @@ test('preferences reword a stored forecast and shape the next, and survive a rel
   rider,
   page,
 }) => {
-  await rider.signIn();
-  await rider.importRoute();
-  await rider.forecast();
-  await rider.back();
-  await rider.back();
+  await rider.rideOnce();
   await rider.tab('Preferences').click();
   await rider.radio('Imperial').click();
   await rider.radio('Run cold').click();

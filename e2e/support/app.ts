@@ -47,6 +47,14 @@ export function riderOn(page, url) {
       await pick(file);
       await expect(button('Forecast')).toBeVisible();
     },
+    /** Signs in, forecasts a 42 km route and goes back to Home. */
+    async rideOnce() {
+      await this.signIn();
+      await this.importRoute();
+      await this.forecast();
+      await this.back();
+      await this.back();
+    },
     async forecast() {
       await button('Forecast').click();
       await expect(text('At the start').first()).toBeVisible();

@@ -1,7 +1,7 @@
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
-export interface HourlyWeather {
+export interface WeatherHour {
   /** Epoch milliseconds. */
   time: number;
   tempC: number;
@@ -15,7 +15,7 @@ export interface HourlyWeather {
 }
 
 export interface PointForecast {
-  hours: HourlyWeather[];
+  hours: WeatherHour[];
   /** The height that the temperatures hold for, where the source knows it. */
   elevationM?: number;
 }

@@ -1,8 +1,8 @@
+import { instantOf } from '@cwg/advice';
 import type { Device, Preferences, SignInResponse, User } from '@cwg/contracts';
 import type { MiddlewareHandler } from 'hono';
 import moment from 'moment-timezone';
 import { planOf } from '../billing/plan';
-import { instant } from '../database/schema';
 import { ApiError } from '../http/api-error';
 import { nextMonday, type DeviceWeek } from '../quota/quota';
 import type { Services } from '../services';
@@ -93,7 +93,7 @@ export async function openSession(
       user_id: userId,
       device_id: deviceId,
       time_zone: timeZone,
-      created_at: instant(now()),
+      created_at: instantOf(now()),
     })
     .execute();
   return { token, user: (await riderFor(services, hashToken(token))).user };

@@ -1,6 +1,7 @@
+import { instantOf } from '@cwg/advice';
 import { DEFAULT_PREFERENCES, type Preferences, type Units } from '@cwg/contracts';
 import { randomUUID } from 'node:crypto';
-import { instant, type Database, type Tables } from '../database/schema';
+import type { Database, Tables } from '../database/schema';
 import { signedOut } from './sessions';
 
 interface NewUser {
@@ -21,7 +22,7 @@ export async function createUser(
       email: login?.email,
       password_hash: login?.passwordHash,
       preferences: JSON.stringify({ ...DEFAULT_PREFERENCES, units }),
-      created_at: instant(now),
+      created_at: instantOf(now),
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')

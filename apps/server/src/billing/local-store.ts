@@ -1,6 +1,7 @@
+import { instantOf } from '@cwg/advice';
 import type { Price } from '@cwg/contracts';
 import moment from 'moment-timezone';
-import { instant, type Database } from '../database/schema';
+import type { Database } from '../database/schema';
 
 // The stand-in for an app store. It takes no money.
 export const LOCAL_PRICE: Price = { amount: 19.99, currency: 'EUR', store: 'local' };
@@ -18,7 +19,7 @@ export async function buyLocally(db: Database, userId: string, now: number): Pro
       conflict
         .column('user_id')
         .doUpdateSet(year)
-        .where('subscriptions.period_end', '<=', instant(now)),
+        .where('subscriptions.period_end', '<=', instantOf(now)),
     )
     .execute();
 }

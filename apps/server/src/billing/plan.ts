@@ -1,7 +1,7 @@
+import { HOUR_MS, instantOf } from '@cwg/advice';
 import { TRIAL_DAYS, type Entitlement, type User } from '@cwg/contracts';
-import { instant } from '../database/schema';
 
-const TRIAL_MS = TRIAL_DAYS * 24 * 3_600_000;
+const TRIAL_MS = TRIAL_DAYS * 24 * HOUR_MS;
 
 export interface PlanRecord {
   trialStartedAt: string | null;
@@ -17,7 +17,7 @@ type Plan = Pick<
 /** Worked out from dates on every call, so that nothing has to run when a period ends. */
 export function planOf(record: PlanRecord, now: number): Plan {
   const { trialStartedAt, proExpiresAt } = record;
-  const trialEndsAt = trialStartedAt && instant(Date.parse(trialStartedAt) + TRIAL_MS);
+  const trialEndsAt = trialStartedAt && instantOf(Date.parse(trialStartedAt) + TRIAL_MS);
   const runs = (end: string | null): boolean => end !== null && now < Date.parse(end);
   const plan = runs(proExpiresAt) ? 'pro' : runs(trialEndsAt) ? 'trial' : 'free';
   const trialEligible = plan === 'free' && !trialStartedAt && !record.deviceTrialUsed;

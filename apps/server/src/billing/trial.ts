@@ -1,5 +1,6 @@
+import { instantOf } from '@cwg/advice';
 import type { Rider } from '../accounts/sessions';
-import { instant, type Database } from '../database/schema';
+import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';
 
 /** Marks the account and the device together, or neither. */
@@ -8,7 +9,7 @@ export async function startTrial(db: Database, rider: Rider, now: number): Promi
   await db.transaction().execute(async (trx) => {
     const account = await trx
       .updateTable('users')
-      .set({ trial_started_at: instant(now) })
+      .set({ trial_started_at: instantOf(now) })
       .where('id', '=', rider.user.id)
       .where('trial_started_at', 'is', null)
       .executeTakeFirst();

@@ -140,5 +140,3 @@ export interface Tables {
 }
 
 export type Database = Kysely<Tables>;
-
-export { instantOf as instant } from '@cwg/advice';

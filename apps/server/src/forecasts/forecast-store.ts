@@ -1,7 +1,8 @@
+import { instantOf } from '@cwg/advice';
 import { isStale, START_GRACE_MS } from '@cwg/contracts';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Rider } from '../accounts/sessions';
-import { instant, type Database, type Tables } from '../database/schema';
+import type { Database, Tables } from '../database/schema';
 import { ApiError } from '../http/api-error';
 import { asId, pageOf, type PageQuery } from '../http/input';
 import { spendForecast } from '../quota/quota';
@@ -112,7 +113,7 @@ export async function listForecasts(
 /** The latest forecast for the ride that starts soonest. */
 export async function nextRide(db: Database, userId: string, now: number): Promise<string> {
   const stored = await forecastsOf(db, userId)
-    .where('start_at', '>=', instant(now - START_GRACE_MS))
+    .where('start_at', '>=', instantOf(now - START_GRACE_MS))
     .orderBy('start_at')
     .orderBy('id', 'desc')
     .limit(1)

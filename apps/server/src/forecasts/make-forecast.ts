@@ -1,4 +1,5 @@
 import {
+  instantOf,
   advise,
   defaultDurationMin,
   Figures,
@@ -16,7 +17,7 @@ import type { Course, Forecast, ForecastRequest, WeatherOrigin } from '@cwg/cont
 import moment from 'moment-timezone';
 import { v7 as orderedId } from 'uuid';
 import type { Rider } from '../accounts/sessions';
-import { instant, type Database } from '../database/schema';
+import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';
 import { ownRoute, routeNotFound } from '../routes/route-store';
 import type { Services } from '../services';
@@ -95,7 +96,7 @@ export async function makeForecast(
   const figures = new Figures({
     units: preferences.units,
     clock24: preferences.units === 'metric',
-    startAt: instant(startAt),
+    startAt: instantOf(startAt),
     utcOffsetMin: (time) => -zone.utcOffset(time),
   });
   return {
@@ -104,13 +105,13 @@ export async function makeForecast(
     routeId,
     routeName: name,
     deviceId,
-    startAt: instant(startAt),
+    startAt: instantOf(startAt),
     durationMin,
     distanceKm: layout.distanceKm,
     effort,
     direction,
-    createdAt: instant(now),
-    fetchedAt: instant(now),
+    createdAt: instantOf(now),
+    fetchedAt: instantOf(now),
     weather,
     start: advice.start,
     segments: advice.segments,

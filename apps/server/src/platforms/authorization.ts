@@ -1,6 +1,6 @@
+import { instantOf } from '@cwg/advice';
 import type { Authorization, RedeemRequest } from '@cwg/contracts';
 import { hashToken, newToken } from '../accounts/tokens';
-import { instant } from '../database/schema';
 import { ApiError } from '../http/api-error';
 import { WEB_BASE } from '../http/web-app';
 import type { Services } from '../services';
@@ -38,7 +38,7 @@ export async function beginAuthorization(
       platform: visit.platform,
       user_id: userId,
       verifier_hash: hashToken(verifier),
-      expires_at: instant(services.now() + STATE_LIFE_MS),
+      expires_at: instantOf(services.now() + STATE_LIFE_MS),
     })
     .execute();
   return { url: authorizeUrl(platform, callbackUrl(services, visit), state), verifier };
@@ -61,12 +61,12 @@ async function recordAnswer(
     .set({
       code_hash: hashToken(oneTimeCode),
       approval: platforms.vault.seal(approval),
-      expires_at: instant(now() + CODE_LIFE_MS),
+      expires_at: instantOf(now() + CODE_LIFE_MS),
     })
     .where('state_hash', '=', hashToken(state))
     .where('platform', '=', visit.platform)
     .where('code_hash', 'is', null)
-    .where('expires_at', '>', instant(now()))
+    .where('expires_at', '>', instantOf(now()))
     .executeTakeFirst();
   return numUpdatedRows > 0n ? { code: oneTimeCode } : { error: 'expired' };
 }
@@ -99,7 +99,7 @@ export async function redeemAuthorization(
   const row = await db
     .deleteFrom('authorizations')
     .where('code_hash', '=', hashToken(code))
-    .where('expires_at', '>', instant(now()))
+    .where('expires_at', '>', instantOf(now()))
     .returningAll()
     .executeTakeFirstOrThrow(noLongerValid);
   const approval = platforms.vault.open<Approval>(row.approval!);
@@ -120,5 +120,5 @@ export async function redeemAuthorization(
 }
 
 export async function dropExpiredAuthorizations({ db, now }: Services): Promise<void> {
-  await db.deleteFrom('authorizations').where('expires_at', '<=', instant(now())).execute();
+  await db.deleteFrom('authorizations').where('expires_at', '<=', instantOf(now())).execute();
 }

@@ -1,13 +1,13 @@
-import { round } from '@cwg/advice';
+import { instantOf, round } from '@cwg/advice';
 import type { Connection, Connections } from '@cwg/contracts';
 import { sql } from 'kysely';
-import { instant, type Database } from '../database/schema';
+import type { Database } from '../database/schema';
 import type { Services } from '../services';
 import type { ConnectionRow } from './connections';
 import { listPlatforms } from './platforms';
 
 function toConnection(row: ConnectionRow, now: number): Connection {
-  const syncing = row.lease_until !== null && row.lease_until > instant(now);
+  const syncing = row.lease_until !== null && row.lease_until > instantOf(now);
   return {
     id: row.id,
     userId: row.user_id,

@@ -1,14 +1,15 @@
+import { HOUR_MS, instantOf } from '@cwg/advice';
 import { randomUUID } from 'node:crypto';
-import { instant, type Database, type Tables } from '../database/schema';
+import type { Database, Tables } from '../database/schema';
 import type { Services } from '../services';
 import type { Tokens } from './adapters/adapter';
 import { waitBriefly } from './background';
 import { revokeTokens, type AthleteAccess } from './oauth';
 import { isFault, PlatformError } from './platform-error';
 
-const RETRY_MS = { least: 60_000, most: 6 * 3_600_000 };
+const RETRY_MS = { least: 60_000, most: 6 * HOUR_MS };
 /** Inside the 30 days by which nothing of a deleted account may be left. */
-const GIVE_UP_MS = 28 * 24 * 3_600_000;
+const GIVE_UP_MS = 28 * 24 * HOUR_MS;
 const AT_ONCE = 50;
 
 type Athlete = Pick<AthleteAccess, 'platform' | 'athleteId'>;
@@ -23,7 +24,7 @@ export async function queueRevocation(
   athlete: Athlete,
   sealedTokens: string,
 ): Promise<void> {
-  const time = instant(services.now());
+  const time = instantOf(services.now());
   await trx
     .insertInto('revocations')
     .values({
@@ -89,7 +90,7 @@ async function attempt(services: Services, row: Tables['revocations']): Promise<
   // Booking the next try first is what keeps other servers off this one.
   const { numUpdatedRows } = await db
     .updateTable('revocations')
-    .set({ retry_at: instant(now() + Math.min(Math.max(age, RETRY_MS.least), RETRY_MS.most)) })
+    .set({ retry_at: instantOf(now() + Math.min(Math.max(age, RETRY_MS.least), RETRY_MS.most)) })
     .where('id', '=', row.id)
     .where('retry_at', '=', row.retry_at)
     .executeTakeFirst();
@@ -106,7 +107,7 @@ export async function revokeSoon(services: Services): Promise<void> {
   const due = await services.db
     .selectFrom('revocations')
     .selectAll()
-    .where('retry_at', '<=', instant(services.now()))
+    .where('retry_at', '<=', instantOf(services.now()))
     .orderBy('retry_at', 'desc')
     .limit(AT_ONCE)
     .execute();

@@ -1,12 +1,13 @@
+import { HOUR_MS, instantOf } from '@cwg/advice';
 import type { Quota } from '@cwg/contracts';
 import { sql } from 'kysely';
 import moment from 'moment-timezone';
-import { instant, type Database } from '../database/schema';
+import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';
 
 const WEEKLY_FORECASTS = 20;
 /** More than any two time zones differ by. */
-const ZONE_MARGIN_MS = 48 * 3_600_000;
+const ZONE_MARGIN_MS = 48 * HOUR_MS;
 
 export interface DeviceWeek {
   deviceId: string;
@@ -42,7 +43,7 @@ export function quotaExceeded(): ApiError {
 
 /** One statement, so that concurrent calls and processes cannot overspend. */
 export async function spendForecast(db: Database, device: DeviceWeek, now: number): Promise<void> {
-  const weekIsOver = sql<boolean>`week_ends_at <= ${instant(now)}`;
+  const weekIsOver = sql<boolean>`week_ends_at <= ${instantOf(now)}`;
   const { numUpdatedRows } = await db
     .updateTable('devices')
     .set({

@@ -1,7 +1,8 @@
+import { instantOf } from '@cwg/advice';
 import { directionSchema, type Route, type RoutePage } from '@cwg/contracts';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { v7 as orderedId } from 'uuid';
-import { instant, type Database, type Tables } from '../database/schema';
+import type { Database, Tables } from '../database/schema';
 import { ApiError } from '../http/api-error';
 import { asId, pageOf, type PageQuery } from '../http/input';
 import type { RouteGeometry } from './route-geometry';
@@ -62,7 +63,7 @@ export async function saveRoute(
   };
   const row = await trx
     .insertInto('routes')
-    .values({ ...values, id, created_at: instant(now) })
+    .values({ ...values, id, created_at: instantOf(now) })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
     .returningAll()
     .executeTakeFirstOrThrow();
@@ -123,7 +124,7 @@ export async function softDeleteRoute(
 ): Promise<void> {
   await trx
     .updateTable('routes')
-    .set({ name: '', deleted_at: instant(now), ...(by === 'rider' && { dismissed: 1 }) })
+    .set({ name: '', deleted_at: instantOf(now), ...(by === 'rider' && { dismissed: 1 }) })
     .where('id', '=', id)
     .execute();
   await dropGeometry(trx, id);

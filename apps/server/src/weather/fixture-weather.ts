@@ -1,4 +1,4 @@
-import { distanceKm, type HourlyWeather, type LatLon } from '@cwg/advice';
+import { distanceKm, type WeatherHour, type LatLon } from '@cwg/advice';
 import { readFileSync } from 'node:fs';
 import type { Logger } from 'pino';
 import { z } from 'zod';
@@ -39,7 +39,7 @@ function readFixture(path: string, log: Logger): Fixture {
   }
 }
 
-function valuesAt(fixture: Fixture, place: LatLon, hour: number): HourlyWeather & Partial<Fixture> {
+function valuesAt(fixture: Fixture, place: LatLon, hour: number): WeatherHour & Partial<Fixture> {
   const applying = fixture.overrides.filter(
     ({ from = -Infinity, to = Infinity, near }) =>
       from <= hour && hour < to && (!near || distanceKm(near, place) <= near.km),

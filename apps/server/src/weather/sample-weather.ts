@@ -1,11 +1,11 @@
-import { compassDegrees, HOUR_MS, RADIANS, type HourlyWeather } from '@cwg/advice';
+import { compassDegrees, HOUR_MS, RADIANS, type WeatherHour } from '@cwg/advice';
 import type { RideWeather, WeatherSource } from './weather-source';
 import { wholeHours } from './whole-hours';
 
 const YEAR_HOURS = 365.25 * 24;
 const WARMEST_HOUR_OF_YEAR = 200 * 24;
 
-function sampleHour(lat: number, lon: number, time: number): HourlyWeather {
+function sampleHour(lat: number, lon: number, time: number): WeatherHour {
   const hour = time / HOUR_MS;
   const cycle = (hours: number, peak: number): number =>
     Math.cos((2 * Math.PI * (hour - peak)) / hours);

@@ -1,10 +1,10 @@
 import { compassDegrees, turn } from '../geometry/sphere';
-import type { HourlyWeather } from '../hourly-weather';
+import type { WeatherHour } from '../hourly-weather';
 
 /** The hourly forecast does not reach a time that the ride needs. */
 export class WeatherGap extends Error {}
 
-export function weatherAt(hours: readonly HourlyWeather[], time: number): HourlyWeather {
+export function weatherAt(hours: readonly WeatherHour[], time: number): WeatherHour {
   const next = hours.findIndex((hour) => hour.time >= time);
   const after = hours[next];
   if (after?.time === time) return after;

@@ -1,9 +1,10 @@
+import { HOUR_MS } from '@cwg/advice';
 import { z } from 'zod';
 import { PlatformError } from '../platform-error';
 import type { AthleteApi, ListedRide, ListedRoute, PlatformAdapter, Refusal } from './adapter';
 import { amount, id, name, time } from './shapes';
 
-const DAY_MS = 24 * 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 /** Ride, gravel, mountain bike and e-mountain bike. */
 const CYCLING_ROUTES = [1, 6, 7, 8];
 const OUTDOOR_RIDES = [

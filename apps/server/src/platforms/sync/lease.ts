@@ -1,6 +1,7 @@
+import { instantOf } from '@cwg/advice';
 import type { Updateable } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { instant, type Database } from '../../database/schema';
+import type { Database } from '../../database/schema';
 import type { Services } from '../../services';
 import type { ConnectionRow } from '../connections';
 
@@ -31,10 +32,10 @@ export class Lease {
       .updateTable('connections')
       .set({
         lease_id: randomUUID(),
-        lease_until: instant(now + LEASE_MS),
+        lease_until: instantOf(now + LEASE_MS),
         // Until the sync says otherwise it is unfinished, and to be resumed if this server dies.
         due_at: null,
-        resume_at: instant(now),
+        resume_at: instantOf(now),
         problem: null,
         progress_done: 0,
         progress_total: null,
@@ -42,7 +43,7 @@ export class Lease {
       .where('id', '=', id)
       .where('status', '=', 'connected')
       .where((eb) =>
-        eb.and(waits.map((until) => eb(until, 'is', null).or(until, '<=', instant(now)))),
+        eb.and(waits.map((until) => eb(until, 'is', null).or(until, '<=', instantOf(now)))),
       )
       .returningAll()
       .executeTakeFirst();
@@ -60,7 +61,7 @@ export class Lease {
   }
 
   async renew(patch: ConnectionPatch = {}, db = this.services.db): Promise<void> {
-    const lease_until = instant(this.services.now() + LEASE_MS);
+    const lease_until = instantOf(this.services.now() + LEASE_MS);
     if (!(await this.update(db, { ...patch, lease_until }))) throw new LeaseLost();
   }
 

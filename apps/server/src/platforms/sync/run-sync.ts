@@ -1,4 +1,4 @@
-import { instant } from '../../database/schema';
+import { HOUR_MS, instantOf } from '@cwg/advice';
 import type { Services } from '../../services';
 import { PlatformError } from '../platform-error';
 import type { Platform } from '../platform-settings';
@@ -7,7 +7,7 @@ import { LeaseLost, type ConnectionPatch, type Lease } from './lease';
 import { syncRides } from './sync-rides';
 import { syncRoutes } from './sync-routes';
 
-const DUE_AFTER_MS = 6 * 3_600_000;
+const DUE_AFTER_MS = 6 * HOUR_MS;
 /** For a rate limit that names no end. Strava's window is this long. */
 const DEFAULT_PAUSE_MS = 15 * 60_000;
 
@@ -23,7 +23,7 @@ function afterFailure(name: string, error: PlatformError, now: number): Connecti
       return { status: 'expired', problem: `Your ${name} connection has expired. Reconnect it.` };
     case 'rate_limited':
       return {
-        resume_at: instant(error.resumeAt ?? now + DEFAULT_PAUSE_MS),
+        resume_at: instantOf(error.resumeAt ?? now + DEFAULT_PAUSE_MS),
         problem: `${name} asked us to slow down. The sync will carry on by itself later.`,
       };
     case 'forbidden':
@@ -49,8 +49,8 @@ async function sync(
   const ridesError = await syncRides(services, rides, api, lease);
   if (routesError || ridesError) throw routesError ?? ridesError;
   return {
-    last_sync_at: instant(services.now()),
-    due_at: instant(services.now() + DUE_AFTER_MS),
+    last_sync_at: instantOf(services.now()),
+    due_at: instantOf(services.now() + DUE_AFTER_MS),
     problem: leftOutNote(leftOut),
   };
 }

@@ -1,4 +1,4 @@
-import { instant } from '../../database/schema';
+import { instantOf } from '@cwg/advice';
 import type { Services } from '../../services';
 import { waitBriefly } from '../background';
 import type { ConnectionRow } from '../connections';
@@ -40,7 +40,7 @@ export async function syncRider(
 export async function resumeSyncs(services: Services): Promise<void> {
   const platforms = [...services.platforms.configured.keys()];
   if (platforms.length === 0) return;
-  const now = instant(services.now());
+  const now = instantOf(services.now());
   const paused = await services.db
     .selectFrom('connections')
     .select(['id', 'platform'])

@@ -1,4 +1,5 @@
-import { instant, type Tables } from '../../database/schema';
+import { instantOf } from '@cwg/advice';
+import type { Tables } from '../../database/schema';
 import type { Services } from '../../services';
 import type { AthleteApi, ListedRide, Listing } from '../adapters/adapter';
 import type { PlatformError } from '../platform-error';
@@ -30,7 +31,7 @@ export async function syncRides(
       connection_id: connection.id,
       external_id: ride.externalId,
       route_id: routes.get(ride.routeExternalId ?? '')?.id ?? null,
-      started_at: instant(ride.startedAt),
+      started_at: instantOf(ride.startedAt),
       duration_min: Math.round(ride.movingS / 60),
       avg_speed_kmh: (3.6 * ride.distanceM) / ride.movingS,
     }))

@@ -1,4 +1,4 @@
-import { compassDegrees, RADIANS, type HourlyWeather } from '@cwg/advice';
+import { compassDegrees, RADIANS, type WeatherHour } from '@cwg/advice';
 import { TILE_CELLS, TILE_NODES, type TilePosition } from './grid-geometry';
 
 /** The weather at one node. NaN stands for what is unknown. */
@@ -50,7 +50,7 @@ export class Frame {
     );
   }
 
-  weatherAt(place: TilePosition): HourlyWeather {
+  weatherAt(place: TilePosition): WeatherHour {
     const east = this.sample(place, EAST);
     const north = this.sample(place, NORTH);
     const humidity = this.sample(place, HUMIDITY);

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@cwg/advice';
+import { instantOf, HOUR_MS } from '@cwg/advice';
 import type { RideExtent, RideWeather } from '../weather-source';
 import { locate, type TilePosition } from './grid-geometry';
 import type { OpenRun, RideFrames, RunCache } from './run-cache';
@@ -53,7 +53,7 @@ async function load(
 /** Holds its frames, so that nothing which happens to the folder can change its answers. */
 function viewOf(run: Run, frames: RideFrames, ride: RideExtent): RideWeather {
   return {
-    origin: { source: 'files', issuedAt: new Date(run.issuedAt).toISOString() },
+    origin: { source: 'files', issuedAt: instantOf(run.issuedAt) },
     getHourlyPointForecast(lat, lon, from, to) {
       const position = locate(run.grid, lat, lon);
       const tileFrames = position && frames.get(position.tile);
