@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { join, resolve } from 'node:path';
+import { basename, join, resolve } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { dependencies as nativeModules } from '../package.json';
 
@@ -30,8 +30,14 @@ function fingerprint(): string {
 
 async function buildServer(): Promise<void> {
   await build({
-    entryPoints: ['apps/server/src/main.ts'],
-    outfile: 'dist/server.mjs',
+    entryPoints: [
+      { in: 'apps/server/src/main.ts', out: 'server' },
+      ...filesUnder('apps/server/src')
+        .filter((file) => file.endsWith('.worker.ts'))
+        .map((file) => ({ in: file, out: basename(file, '.ts') })),
+    ],
+    outdir: 'dist',
+    outExtension: { '.js': '.mjs' },
     bundle: true,
     platform: 'node',
     format: 'esm',

@@ -1,9 +1,10 @@
 import type { Logger } from 'pino';
+import { createApi } from './create-api';
 import { openDatabase } from './database/open-database';
-import { createApi } from './http/api';
 import { listen, type Listener } from './http/listen';
 import { RateLimits } from './http/rate-limits';
 import { openPlatforms } from './platforms/platforms';
+import { startStandIn } from './platforms/stand-in/stand-in';
 import { startUpkeep } from './platforms/upkeep';
 import type { Services } from './services';
 import { readSettings, type Environment, type Settings } from './settings';
@@ -22,7 +23,7 @@ export interface ServerOptions {
 }
 
 async function chooseWeather(settings: Settings, log: Logger): Promise<WeatherSource | null> {
-  if (settings.WEATHER_DIR) return openFolderWeather(settings.WEATHER_DIR, log);
+  if (settings.WEATHER_DIR) return openFolderWeather(settings.WEATHER_DIR, settings.DATA_DIR, log);
   if (settings.WEATHER_FIXTURE) return fixtureWeather(settings.WEATHER_FIXTURE, log);
   if (settings.demo) return sampleWeather;
   log.warn('No weather: set WEATHER_DIR to a folder of GRIB2 files. Forecasts will answer 503.');
@@ -44,7 +45,13 @@ export async function startServer(options: ServerOptions): Promise<Listener> {
     const weather = await chooseWeather(settings, log);
     cleanUps.push(() => weather?.close?.());
     const publicUrl = (): string => settings.PUBLIC_URL ?? listener.url;
-    const platforms = await openPlatforms(settings, options, publicUrl);
+    const standIn = settings.demo ? await startStandIn({ now }) : null;
+    cleanUps.push(() => standIn?.close());
+    // The demo reads none of the operator's platform settings, so it cannot reach a real platform.
+    const environment = standIn
+      ? { ...standIn.settings, PUBLIC_URL: `http://${settings.HOST}` }
+      : options.environment;
+    const platforms = openPlatforms(settings, { environment, log }, publicUrl);
     cleanUps.push(platforms.close);
 
     const limits = new RateLimits(settings);

@@ -148,6 +148,7 @@ describe('history', () => {
     ).toContain('rain-jacket');
     expect((await rider.get(`/forecasts/patterns/${rider.route.id}`)).body).toEqual({
       routeId: rider.route.id,
+      routeName: 'Test route',
       forecastCount: 10,
       averageStartTempC: 17.6,
       rainyCount: 3,

@@ -1,4 +1,4 @@
-import type { Forecast, Hazard, Recommendation } from '@cwg/contracts';
+import { instantOf, type Forecast, type Hazard, type Recommendation } from '@cwg/contracts';
 import { accessoryNeeds } from './clothing/accessories';
 import { descentLayers } from './clothing/descending';
 import { listKit, type Kit } from './clothing/kit';
@@ -9,7 +9,7 @@ import { dress } from './clothing/wardrobe';
 import { warmthLayers } from './clothing/warmth';
 import { weatherHazards } from './hazards';
 import type { PointForecast } from './hourly-weather';
-import { coldest, conditionsOf, instantOf, takeReadings } from './readings/readings';
+import { coldest, conditionsOf, takeReadings } from './readings/readings';
 import type { Ride } from './ride';
 import { cautionFor } from './wording/cautions';
 import type { Figures } from './wording/figures';

@@ -1,7 +1,6 @@
-import type { Hazard, WeatherOrigin } from '@cwg/contracts';
+import { HOUR_MS, instantOf, type Hazard, type WeatherOrigin } from '@cwg/contracts';
 import { RAIN } from './clothing/thresholds';
-import { HOUR_MS } from './hourly-weather';
-import { crosswindKmh, instantOf, lowest, type Reading, type Readings } from './readings/readings';
+import { crosswindKmh, lowest, type Reading, type Readings } from './readings/readings';
 
 const ICE_UP_TO_C = 3;
 const FROSTBITE_UP_TO_C = -27;

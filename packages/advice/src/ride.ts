@@ -1,6 +1,5 @@
-import type { Effort, Preferences } from '@cwg/contracts';
+import { MINUTE_MS, type Effort, type Preferences } from '@cwg/contracts';
 import type { RideLayout } from './geometry/layout';
-import { MINUTE_MS } from './hourly-weather';
 
 export const SPEED_FIELD = {
   easy: 'speedEasyKmh',

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@cwg/contracts';
 import { describe, expect, test } from 'vitest';
 import {
   advise,
@@ -5,7 +6,6 @@ import {
   distanceKm,
   hillFactorOf,
   hillyDurationMin,
-  HOUR_MS,
   joinedCourse,
   layOutRide,
   nearestOnCourse,

@@ -1,10 +1,9 @@
-import { DEFAULT_PREFERENCES } from '@cwg/contracts';
+import { DEFAULT_PREFERENCES, HOUR_MS } from '@cwg/contracts';
 import {
   advise,
   defaultDurationMin,
   facing,
   Figures,
-  HOUR_MS,
   layOutRide,
   startsInPocket,
   surveyTrack,

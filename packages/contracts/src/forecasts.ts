@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { garmentSchema } from './garments';
 import { recommendationSchema } from './recommendation';
+import { MINUTE_MS } from './time';
 
-const MINUTE_MS = 60_000;
 export const HORIZON_MS = 7 * 24 * 60 * MINUTE_MS;
 export const START_GRACE_MS = 15 * MINUTE_MS;
 export const MAX_DURATION_MIN = 10 * 24 * 60;
@@ -118,9 +118,12 @@ export const nextRideSchema = z.object({ forecast: forecastSchema.nullable() });
 
 export const patternSchema = z.object({
   routeId: z.string(),
+  routeName: z.string().default(''),
   forecastCount: z.number(),
   averageStartTempC: z.number(),
   rainyCount: z.number(),
   topItems: z.array(garmentSchema),
 });
 export type Pattern = z.infer<typeof patternSchema>;
+
+export const patternListSchema = z.object({ patterns: z.array(patternSchema) });

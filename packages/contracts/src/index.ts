@@ -7,3 +7,4 @@ export * from './garments';
 export * from './preferences';
 export * from './recommendation';
 export * from './routes';
+export * from './time';

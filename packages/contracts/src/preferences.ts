@@ -30,7 +30,21 @@ export const preferencesSchema = z.object({
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export const preferencesPatchSchema = preferencesSchema.partial();
+export const preferencesPatchSchema = preferencesSchema.partial().extend({
+  /** Single ticks, so that two devices do not overwrite each other's. */
+  addItems: z.array(garmentSchema).optional(),
+  removeItems: z.array(garmentSchema).optional(),
+});
+export type PreferencesPatch = z.infer<typeof preferencesPatchSchema>;
+
+export function patchedPreferences(
+  stored: Preferences,
+  { addItems = [], removeItems = [], ...fields }: PreferencesPatch,
+): Preferences {
+  const owned = new Set([...(fields.ownedItems ?? stored.ownedItems), ...addItems]);
+  const ownedItems = [...owned].filter((item) => !removeItems.includes(item));
+  return { ...stored, ...fields, ownedItems };
+}
 
 export const DEFAULT_PREFERENCES: Preferences = {
   comfortOffsetC: 0,

@@ -5,8 +5,8 @@ import { quotaOf } from '../quota/quota';
 import type { Services } from '../services';
 import { deleteAccount } from './delete-account';
 import { userForPassword } from './password-sign-in';
+import { changePreferences } from './preferences';
 import { checkTimeZone, openSession, signedIn, type SignedIn } from './sessions';
-import { changePreferences } from './users';
 
 const sessionPatchSchema = deviceSchema.pick({ timeZone: true });
 
@@ -44,7 +44,10 @@ export function accountsApi(services: Services): Hono<SignedIn> {
     })
     .patch('/preferences', rider, async (c) => {
       const patch = await jsonBody(c, preferencesPatchSchema);
-      return c.json(await changePreferences(db, c.var.rider.user.id, patch));
+      const { id } = c.var.rider.user;
+      return c.json(
+        await db.transaction().execute((trx) => changePreferences(trx, id, () => patch)),
+      );
     })
     .delete('/account', rider, async (c) => {
       await deleteAccount(services, c.var.rider.user.id);

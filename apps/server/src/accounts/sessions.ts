@@ -1,5 +1,10 @@
-import { instantOf } from '@cwg/advice';
-import type { Device, Preferences, SignInResponse, User } from '@cwg/contracts';
+import {
+  instantOf,
+  type Device,
+  type Preferences,
+  type SignInResponse,
+  type User,
+} from '@cwg/contracts';
 import type { MiddlewareHandler } from 'hono';
 import moment from 'moment-timezone';
 import { planOf } from '../billing/plan';

@@ -1,5 +1,4 @@
-import { instantOf } from '@cwg/advice';
-import { DEFAULT_PREFERENCES, type Preferences, type Units } from '@cwg/contracts';
+import { DEFAULT_PREFERENCES, instantOf, type Units } from '@cwg/contracts';
 import { randomUUID } from 'node:crypto';
 import type { Database, Tables } from '../database/schema';
 import { signedOut } from './sessions';
@@ -44,21 +43,4 @@ export function lockUser(
     .set((row) => ({ preferences: row.ref('preferences') }))
     .returning(['email', 'preferences'])
     .executeTakeFirstOrThrow(signedOut);
-}
-
-export function changePreferences(
-  db: Database,
-  userId: string,
-  patch: Partial<Preferences>,
-): Promise<Preferences> {
-  return db.transaction().execute(async (trx) => {
-    const stored = await lockUser(trx, userId);
-    const preferences = { ...(JSON.parse(stored.preferences) as Preferences), ...patch };
-    await trx
-      .updateTable('users')
-      .where('id', '=', userId)
-      .set({ preferences: JSON.stringify(preferences) })
-      .execute();
-    return preferences;
-  });
 }

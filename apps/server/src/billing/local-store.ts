@@ -1,5 +1,4 @@
-import { instantOf } from '@cwg/advice';
-import type { Price } from '@cwg/contracts';
+import { instantOf, type Price } from '@cwg/contracts';
 import moment from 'moment-timezone';
 import type { Database } from '../database/schema';
 

@@ -1,5 +1,4 @@
-import { HOUR_MS, instantOf } from '@cwg/advice';
-import { TRIAL_DAYS, type Entitlement, type User } from '@cwg/contracts';
+import { HOUR_MS, instantOf, TRIAL_DAYS, type Entitlement, type User } from '@cwg/contracts';
 
 const TRIAL_MS = TRIAL_DAYS * 24 * HOUR_MS;
 

@@ -1,4 +1,4 @@
-import { instantOf } from '@cwg/advice';
+import { instantOf } from '@cwg/contracts';
 import type { Rider } from '../accounts/sessions';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';

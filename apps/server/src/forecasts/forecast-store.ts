@@ -1,5 +1,4 @@
-import { instantOf } from '@cwg/advice';
-import { isStale, START_GRACE_MS } from '@cwg/contracts';
+import { instantOf, isStale, START_GRACE_MS } from '@cwg/contracts';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Rider } from '../accounts/sessions';
 import type { Database, Tables } from '../database/schema';
@@ -65,6 +64,7 @@ export function saveForecast(
     id: forecast.id,
     user_id: rider.user.id,
     route_id: forecast.routeId,
+    route_name: forecast.routeName,
     idempotency_key: attempt.idempotencyKey,
     request: attempt.request,
     start_at: forecast.startAt,

@@ -15,7 +15,7 @@ import {
   saveForecast,
 } from './forecast-store';
 import { makeForecast, plannedRoute } from './make-forecast';
-import { patternOf } from './patterns';
+import { listPatterns, patternOf } from './patterns';
 
 const keySchema = z.string().max(200, 'An Idempotency-Key has at most 200 characters.').optional();
 
@@ -49,6 +49,9 @@ export function forecastsApi(services: Services): Hono<SignedIn> {
     })
     .get('/next', async (c) =>
       c.body(await nextRide(db, c.var.rider.user.id, now()), 200, JSON_TEXT),
+    )
+    .get('/patterns', async (c) =>
+      c.json({ patterns: await listPatterns(db, c.var.rider.user.id) }),
     )
     .get('/patterns/:routeId', async (c) =>
       c.json(await patternOf(db, c.var.rider.user.id, c.req.param('routeId'))),

@@ -1,5 +1,4 @@
 import {
-  instantOf,
   advise,
   defaultDurationMin,
   Figures,
@@ -13,13 +12,13 @@ import {
   type Ride,
   type RideLayout,
 } from '@cwg/advice';
-import type { Course, Forecast, ForecastRequest, WeatherOrigin } from '@cwg/contracts';
+import { instantOf, type Forecast, type ForecastRequest, type WeatherOrigin } from '@cwg/contracts';
 import moment from 'moment-timezone';
 import { v7 as orderedId } from 'uuid';
 import type { Rider } from '../accounts/sessions';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';
-import { ownRoute, routeNotFound } from '../routes/route-store';
+import { storedCourse, storedLayout } from '../routes/stored-geometry';
 import type { Services } from '../services';
 import { WeatherUnavailable, type WeatherSource } from '../weather/weather-source';
 
@@ -35,20 +34,9 @@ export async function plannedRoute(
   userId: string,
   { routeId, direction, joinKm }: ForecastRequest,
 ): Promise<PlannedRoute> {
-  const route = ownRoute(db, userId, routeId);
-  if (joinKm === undefined) {
-    const { name, layout } = await route
-      .innerJoin('route_layouts', 'route_id', 'id')
-      .where('direction', '=', direction)
-      .select(['name', 'layout'])
-      .executeTakeFirstOrThrow(routeNotFound);
-    return { name, layout: JSON.parse(layout) as RideLayout };
-  }
-  const { name, course } = await route
-    .innerJoin('route_tracks', 'route_id', 'id')
-    .select(['name', 'course'])
-    .executeTakeFirstOrThrow(routeNotFound);
-  const ahead = joinedCourse(JSON.parse(course) as Course, direction, joinKm);
+  if (joinKm === undefined) return storedLayout(db, userId, routeId, direction);
+  const { name, course } = await storedCourse(db, userId, routeId);
+  const ahead = joinedCourse(course, direction, joinKm);
   if (!ahead) throw new ApiError('invalid', 'That is the end of the route. Ride it the other way.');
   return { name, layout: layOutRide(ahead) };
 }

@@ -1,5 +1,4 @@
-import { instantOf } from '@cwg/advice';
-import type { Authorization, RedeemRequest } from '@cwg/contracts';
+import { instantOf, type Authorization, type RedeemRequest } from '@cwg/contracts';
 import { hashToken, newToken } from '../accounts/tokens';
 import { ApiError } from '../http/api-error';
 import { WEB_BASE } from '../http/web-app';

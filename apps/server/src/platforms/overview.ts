@@ -1,5 +1,5 @@
-import { instantOf, round } from '@cwg/advice';
-import type { Connection, Connections } from '@cwg/contracts';
+import { round } from '@cwg/advice';
+import { instantOf, type Connection, type Connections } from '@cwg/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 import type { Services } from '../services';

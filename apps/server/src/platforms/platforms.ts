@@ -5,7 +5,6 @@ import type { Environment, Settings } from '../settings';
 import { ADAPTERS } from './adapters';
 import { Background } from './background';
 import { readPlatformSettings, type Platform } from './platform-settings';
-import { startStandIn } from './stand-in/stand-in';
 import { openVault, type Vault } from './vault';
 
 export interface Platforms {
@@ -18,23 +17,15 @@ export interface Platforms {
   close(): Promise<void>;
 }
 
-export async function openPlatforms(
+export function openPlatforms(
   settings: Settings,
-  { environment, log, now }: { environment: Environment; log: Logger; now(): number },
+  { environment, log }: { environment: Environment; log: Logger },
   publicUrl: () => string,
-): Promise<Platforms> {
+): Platforms {
   const vault = openVault(settings);
-  const standIn = settings.demo ? await startStandIn({ now }) : null;
-  // The demo reads none of the operator's platform settings, so it cannot reach a real platform.
-  const configured = readPlatformSettings(
-    standIn ? { ...standIn.settings, PUBLIC_URL: `http://${settings.HOST}` } : environment,
-  );
+  const configured = readPlatformSettings(environment);
   const background = new Background(log);
-  const close = async (): Promise<void> => {
-    await background.close();
-    await standIn?.close();
-  };
-  return { configured, vault, background, publicUrl, close };
+  return { configured, vault, background, publicUrl, close: () => background.close() };
 }
 
 export function listPlatforms({ configured }: Platforms): PlatformList {

@@ -1,4 +1,4 @@
-import { HOUR_MS, instantOf } from '@cwg/advice';
+import { HOUR_MS, instantOf } from '@cwg/contracts';
 import { randomUUID } from 'node:crypto';
 import type { Database, Tables } from '../database/schema';
 import type { Services } from '../services';

@@ -1,5 +1,4 @@
-import { HOUR_MS, instantOf } from '@cwg/advice';
-import type { Quota } from '@cwg/contracts';
+import { HOUR_MS, instantOf, type Quota } from '@cwg/contracts';
 import { sql } from 'kysely';
 import moment from 'moment-timezone';
 import type { Database } from '../database/schema';

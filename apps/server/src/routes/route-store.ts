@@ -1,5 +1,4 @@
-import { instantOf } from '@cwg/advice';
-import { directionSchema, type Route, type RoutePage } from '@cwg/contracts';
+import { directionSchema, instantOf, type Route, type RoutePage } from '@cwg/contracts';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import { v7 as orderedId } from 'uuid';
 import type { Database, Tables } from '../database/schema';

@@ -1,4 +1,5 @@
-import { compassDegrees, HOUR_MS, RADIANS, type WeatherHour } from '@cwg/advice';
+import { compassDegrees, RADIANS, type WeatherHour } from '@cwg/advice';
+import { HOUR_MS } from '@cwg/contracts';
 import type { RideWeather, WeatherSource } from './weather-source';
 import { wholeHours } from './whole-hours';
 

@@ -11,7 +11,10 @@ export interface RideExtent {
 /** One consistent view of the weather: every call reads the same fixture or model run. */
 export interface RideWeather {
   origin: WeatherOrigin;
-  /** Every whole hour with `from` ≤ hour ≤ `to`, in order. */
+  /**
+   * The whole hours with `from` ≤ hour ≤ `to`, in order and with none missing in between. Those of
+   * the ride's extent are all there; those around it, as far as the source has them.
+   */
   getHourlyPointForecast(
     lat: number,
     lon: number,
@@ -20,8 +23,16 @@ export interface RideWeather {
   ): PointForecast | Promise<PointForecast>;
 }
 
+/** How fresh a source's newest usable run is, and the last hour that any of its runs covers. */
+export interface WeatherReach {
+  issuedAt: number;
+  until: number;
+}
+
 export interface WeatherSource {
   forRide(extent: RideExtent): Promise<RideWeather>;
+  /** Null while it has nothing to serve. Made-up weather has no age, and so no such method. */
+  reach?(): WeatherReach | null;
   close?(): Promise<void>;
 }
 

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@cwg/advice';
+import { HOUR_MS } from '@cwg/contracts';
 
 export function wholeHours(from: number, to: number): number[] {
   const hours = [];

@@ -1,7 +1,7 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { HOUR_MS } from '@cwg/advice';
+import { HOUR_MS } from '@cwg/contracts';
 import { pino } from 'pino';
 import { onTestFinished } from 'vitest';
 import { openFolderWeather } from '../../src/weather/files/folder-weather';
@@ -45,7 +45,7 @@ export function tempFolder() {
 export async function openFolder(dir, { start = ISSUED, ...options } = {}) {
   const logged = [];
   const log = pino({}, { write: (line) => logged.push(JSON.parse(line)) });
-  const source = await openFolderWeather(dir, log, { rescanMs: 3_600_000, ...options });
+  const source = await openFolderWeather(dir, dir, log, { rescanMs: 3_600_000, ...options });
   onTestFinished(() => source.close());
 
   async function forecast(first, last, place = HOME, ...otherPlaces) {

@@ -1,6 +1,6 @@
 import { symlinkSync } from 'node:fs';
 import { join } from 'node:path';
-import { HOUR_MS } from '@cwg/advice';
+import { HOUR_MS } from '@cwg/contracts';
 import { hasSamples, readExpected, samplePath } from '@cwg/grib/testing';
 import { describe, expect, test } from 'vitest';
 import { gpxOf } from '../support/gpx';

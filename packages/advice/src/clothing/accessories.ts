@@ -1,7 +1,6 @@
-import type { Cause, Garment } from '@cwg/contracts';
-import { MINUTE_MS } from '../hourly-weather';
+import { instantOf, MINUTE_MS, type Cause, type Garment } from '@cwg/contracts';
 import { firstDarkSpell } from '../readings/darkness';
-import { instantOf, lowest, type Reading } from '../readings/readings';
+import { lowest, type Reading } from '../readings/readings';
 import type { Need } from './need';
 import { SUN } from './thresholds';
 

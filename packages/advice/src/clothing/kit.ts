@@ -1,12 +1,13 @@
 import {
   GARMENT_SLOTS,
   GARMENTS,
+  instantOf,
   type Change,
   type Garment,
   type RecommendedItem,
   type Remark,
 } from '@cwg/contracts';
-import { instantOf, lowest } from '../readings/readings';
+import { lowest } from '../readings/readings';
 import { bridgeBreaks } from './stops';
 import { EASIER_WAYS } from './substitutes';
 import { INSULATED_BELOW_C, isAwkward, staysOn } from './thresholds';

@@ -1,5 +1,5 @@
-import type { Cause, Conditions, Garment } from '@cwg/contracts';
-import { instantOf, lowest, type Reading } from '../readings/readings';
+import { instantOf, type Cause, type Conditions, type Garment } from '@cwg/contracts';
+import { lowest, type Reading } from '../readings/readings';
 import type { Layering, Need } from './need';
 import { RAIN } from './thresholds';
 import type { Timeline } from './timeline';

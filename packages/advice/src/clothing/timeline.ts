@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../hourly-weather';
+import { MINUTE_MS } from '@cwg/contracts';
 import type { DescentReading, Milestone, Reading, Readings } from '../readings/readings';
 
 /** One value for each stretch of a timeline: the rung of a ladder that is worn, or 0. */

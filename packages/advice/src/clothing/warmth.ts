@@ -1,5 +1,5 @@
-import type { Garment } from '@cwg/contracts';
-import { coldest, feelOf, instantOf, lowest, type Reading } from '../readings/readings';
+import { instantOf, type Garment } from '@cwg/contracts';
+import { coldest, feelOf, lowest, type Reading } from '../readings/readings';
 import { round } from '../round';
 import type { Layering, Need } from './need';
 import { fillBreaks } from './stops';

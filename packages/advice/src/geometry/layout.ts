@@ -7,6 +7,9 @@ import { encodeOutline } from './outline';
 import { flatEquivalentKm } from './pace';
 import { distanceKm, type LatLon } from './sphere';
 
+/** Raise it with any change to what `layOutRide` gives, and stored layouts are rebuilt. */
+export const LAYOUT_VERSION = 1;
+
 const SEGMENT_KM = 5;
 const MAX_SEGMENTS = 60;
 const SHORTEST_REMAINDER_KM = 0.5;

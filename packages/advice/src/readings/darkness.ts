@@ -1,6 +1,6 @@
+import { HOUR_MS, MINUTE_MS } from '@cwg/contracts';
 import { getPosition, getTimes } from 'suncalc';
 import type { LatLon } from '../geometry/sphere';
-import { HOUR_MS, MINUTE_MS } from '../hourly-weather';
 import type { Reading } from './readings';
 
 /** The sun's apparent height at the library's own sunset, which also serves in polar night. */

@@ -1,4 +1,4 @@
-import type { Conditions, Feel } from '@cwg/contracts';
+import { instantOf, type Conditions, type Feel } from '@cwg/contracts';
 import type { Waypoint } from '../geometry/layout';
 import { DESCENT_KMH } from '../geometry/pace';
 import { RADIANS } from '../geometry/sphere';
@@ -33,10 +33,6 @@ export interface Readings {
   /** The start, then the end of each segment. */
   along: Reading[];
   descents: DescentReading[];
-}
-
-export function instantOf(time: number): string {
-  return new Date(time).toISOString();
 }
 
 export function crosswindKmh(

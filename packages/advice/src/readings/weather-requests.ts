@@ -1,5 +1,5 @@
+import { HOUR_MS } from '@cwg/contracts';
 import type { LatLon } from '../geometry/sphere';
-import { HOUR_MS } from '../hourly-weather';
 import { timeAt, type Ride } from '../ride';
 
 export interface WeatherRequest extends LatLon {

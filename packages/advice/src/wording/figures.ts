@@ -1,6 +1,5 @@
-import type { Units } from '@cwg/contracts';
+import { MINUTE_MS, type Units } from '@cwg/contracts';
 import moment, { type Moment } from 'moment';
-import { MINUTE_MS } from '../hourly-weather';
 import { round } from '../round';
 
 interface Unit {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, type PressableProps } from 'react-native';
 import { radius, space, TOUCH_TARGET, useColors, type ColorRole } from '@/theme/theme';
-import { Copy } from './copy';
+import { ThemedText } from './themed-text';
 import { Icon, type IconName } from './icon';
 
 const LOOKS = {
@@ -63,9 +63,9 @@ export function Action({
       {icon ? (
         <Icon name={icon} size={20} color={colors[text]} />
       ) : (
-        <Copy kind="strong" tone={text} style={styles.label}>
+        <ThemedText kind="strong" tone={text} style={styles.label}>
           {label}
-        </Copy>
+        </ThemedText>
       )}
     </Pressable>
   );

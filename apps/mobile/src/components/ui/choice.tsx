@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_TARGET, useColors } from '@/theme/theme';
-import { Copy } from './copy';
+import { ThemedText } from './themed-text';
 
 interface ChoiceProps<Value extends string> {
   label: string;
@@ -40,9 +40,9 @@ export function Choice<Value extends string>(props: ChoiceProps<Value>): ReactNo
                 : pressed && { backgroundColor: colors.line },
             ]}
           >
-            <Copy kind="smallStrong" tone={chosen ? 'onAction' : 'text'}>
+            <ThemedText kind="smallStrong" tone={chosen ? 'onAction' : 'text'}>
               {options[option]}
-            </Copy>
+            </ThemedText>
           </Pressable>
         );
       })}

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { fonts, radius, space, TOUCH_TARGET, useColors } from '@/theme/theme';
-import { Copy } from './copy';
+import { ThemedText } from './themed-text';
 import { Column, fill } from './layout';
 
 export function useInputLook(): TextStyle {
@@ -20,12 +20,12 @@ export function useInputLook(): TextStyle {
   };
 }
 
-export function Problem({ children }: { children: string | null | undefined }): ReactNode {
+export function FieldError({ children }: { children: string | null | undefined }): ReactNode {
   if (!children) return null;
   return (
-    <Copy kind="small" tone="danger" role="alert">
+    <ThemedText kind="small" tone="danger" role="alert">
       {children}
-    </Copy>
+    </ThemedText>
   );
 }
 
@@ -41,14 +41,14 @@ export function Field({ label, problem, grow, ...input }: FieldProps): ReactNode
   const { danger } = useColors();
   return (
     <Column gap="xs" style={grow && fill}>
-      <Copy kind="smallStrong">{label}</Copy>
+      <ThemedText kind="smallStrong">{label}</ThemedText>
       <TextInput
         aria-label={label}
         autoCorrect={false}
         style={[look, problem !== undefined && { borderColor: danger }]}
         {...input}
       />
-      <Problem>{problem}</Problem>
+      <FieldError>{problem}</FieldError>
     </Column>
   );
 }

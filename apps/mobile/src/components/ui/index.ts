@@ -1,7 +1,7 @@
 export { Action, TapRow } from './actions';
 export { Choice } from './choice';
-export { Copy, Hint } from './copy';
-export { Field, Problem } from './field';
+export { ThemedText, Hint } from './themed-text';
+export { Field, FieldError } from './field';
 export { GarmentGlyph } from './garment-glyph';
 export { Icon } from './icon';
 export { ItemPage } from './item-page';
@@ -17,7 +17,7 @@ export {
   Section,
   useCardWidth,
 } from './layout';
-export { Awaiting, Notice, Spinner, Tag, Trouble } from './notice';
+export { LoadingOrFailure, Notice, Spinner, Tag, LoadFailure } from './notice';
 export { ListPage, MoreAction, Page } from './page';
 export { TimeField } from './time-field';
 export { announce, Toasts } from './toasts';

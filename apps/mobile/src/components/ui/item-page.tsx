@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { Awaiting } from './notice';
+import { LoadingOrFailure } from './notice';
 import { Page } from './page';
 import { useLoaded } from './use-loaded';
 
@@ -14,7 +14,7 @@ function OpeningPage<Item>({ list, id, render }: ItemPageProps<Item>): ReactNode
   if (value) return render(value);
   return (
     <Page>
-      <Awaiting failure={failure} onRetry={reload} />
+      <LoadingOrFailure failure={failure} onRetry={reload} />
     </Page>
   );
 }

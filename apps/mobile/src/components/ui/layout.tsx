@@ -1,7 +1,7 @@
 import { Children, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { MAX_CONTENT_WIDTH, radius, space, useColors } from '@/theme/theme';
-import { Copy } from './copy';
+import { ThemedText } from './themed-text';
 
 interface GroupProps extends ViewProps {
   gap?: keyof typeof space;
@@ -48,9 +48,9 @@ export function RowsCard({ children }: { children: ReactNode }): ReactNode {
 
 export function Overline({ children }: { children: string }): ReactNode {
   return (
-    <Copy kind="overline" tone="quiet" role="heading" aria-level={2}>
+    <ThemedText kind="overline" tone="quiet" role="heading" aria-level={2}>
       {children}
-    </Copy>
+    </ThemedText>
   );
 }
 
@@ -75,10 +75,10 @@ export function Fact({
 }): ReactNode {
   return (
     <Row spread wrap gap="xs">
-      <Copy kind={strong ? 'smallStrong' : 'small'} tone={strong ? 'text' : 'quiet'}>
+      <ThemedText kind={strong ? 'smallStrong' : 'small'} tone={strong ? 'text' : 'quiet'}>
         {name}
-      </Copy>
-      <Copy kind={strong ? 'smallStrong' : 'small'}>{value}</Copy>
+      </ThemedText>
+      <ThemedText kind={strong ? 'smallStrong' : 'small'}>{value}</ThemedText>
     </Row>
   );
 }

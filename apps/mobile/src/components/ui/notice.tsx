@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { strings } from '@/localization/strings';
 import { radius, space, useColors } from '@/theme/theme';
 import { Action } from './actions';
-import { Copy } from './copy';
+import { ThemedText } from './themed-text';
 import { Icon } from './icon';
 import { Column, fill, Row } from './layout';
 import { useTask } from './use-task';
@@ -26,16 +26,16 @@ export function Notice({ children, warn, action }: NoticeProps): ReactNode {
     <Column style={[styles.notice, { backgroundColor: warn ? accentWell : well }]}>
       <Row gap="m">
         <Icon name={warn ? 'caution' : 'info'} size={20} color={warn ? accent : quiet} />
-        <Copy kind="small" style={fill} role={warn ? 'alert' : undefined}>
+        <ThemedText kind="small" style={fill} role={warn ? 'alert' : undefined}>
           {children}
-        </Copy>
+        </ThemedText>
       </Row>
       {action && <NoticeAction {...action} />}
     </Column>
   );
 }
 
-interface TroubleProps {
+interface LoadFailureProps {
   failure: { code: string; message: string } | null;
   /** Saved data is on screen all the same. */
   showingSaved?: boolean;
@@ -43,7 +43,7 @@ interface TroubleProps {
 }
 
 /** A failed load, with its retry. */
-export function Trouble({ failure, showingSaved, onRetry }: TroubleProps): ReactNode {
+export function LoadFailure({ failure, showingSaved, onRetry }: LoadFailureProps): ReactNode {
   if (!failure) return null;
   const offline = showingSaved && failure.code === 'offline';
   return (
@@ -65,17 +65,17 @@ export function Spinner(): ReactNode {
 }
 
 /** What shows while there is nothing to show: a spinner, or why not. */
-export function Awaiting(props: Omit<TroubleProps, 'showingSaved'>): ReactNode {
-  return props.failure ? <Trouble {...props} /> : <Spinner />;
+export function LoadingOrFailure(props: Omit<LoadFailureProps, 'showingSaved'>): ReactNode {
+  return props.failure ? <LoadFailure {...props} /> : <Spinner />;
 }
 
 export function Tag({ children, warm }: { children: string; warm?: boolean }): ReactNode {
   const { accentWell, well } = useColors();
   return (
     <View style={[styles.tag, { backgroundColor: warm ? accentWell : well }]}>
-      <Copy kind="smallStrong" tone={warm ? 'accent' : 'quiet'}>
+      <ThemedText kind="smallStrong" tone={warm ? 'accent' : 'quiet'}>
         {children}
-      </Copy>
+      </ThemedText>
     </View>
   );
 }

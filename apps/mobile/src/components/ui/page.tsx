@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '@/localization/strings';
 import { MAX_CONTENT_WIDTH, space, useColors } from '@/theme/theme';
 import { Action } from './actions';
-import { Copy } from './copy';
+import { ThemedText } from './themed-text';
 import { Column, fill } from './layout';
 import { useTask } from './use-task';
 
@@ -24,9 +24,9 @@ interface PageProps {
 
 function Title({ children }: { children: string }): ReactNode {
   return (
-    <Copy kind="headline" role="heading" maxFontSizeMultiplier={1.5}>
+    <ThemedText kind="headline" role="heading" maxFontSizeMultiplier={1.5}>
       {children}
-    </Copy>
+    </ThemedText>
   );
 }
 

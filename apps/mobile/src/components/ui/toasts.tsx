@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, useColors } from '@/theme/theme';
-import { Copy } from './copy';
+import { ThemedText } from './themed-text';
 import { createAnimations, QUICK } from './toast-animations';
 
 // Tamagui only moves the toast. Its look comes from the app's own theme.
@@ -35,9 +35,9 @@ export function Toasts(): ReactNode {
                 <View
                   style={{ backgroundColor: text, borderRadius: radius.control, padding: space.m }}
                 >
-                  <Copy kind="small" tone="page">
+                  <ThemedText kind="small" tone="page">
                     {String(shown.title)}
-                  </Copy>
+                  </ThemedText>
                 </View>
               </Toast.Item>
             )}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { radius, space, TOUCH_TARGET, useColors } from '@/theme/theme';
 import { TapRow } from './actions';
-import { Copy } from './copy';
+import { ThemedText } from './themed-text';
 import { Icon } from './icon';
 import { fill } from './layout';
 
@@ -22,9 +22,9 @@ export function SwitchLine({ label, on, onChange }: ToggleProps): ReactNode {
       onPress={() => onChange(!on)}
       style={({ pressed }) => [styles.line, pressed && styles.pressed]}
     >
-      <Copy kind="strong" style={fill}>
+      <ThemedText kind="strong" style={fill}>
         {label}
-      </Copy>
+      </ThemedText>
       <View style={[styles.track, { backgroundColor: on ? action : edge }]}>
         <View style={[styles.thumb, { backgroundColor: card }, on && styles.thumbOn]} />
       </View>
@@ -43,7 +43,7 @@ export function CheckRow({
   return (
     <TapRow role="checkbox" aria-checked={on} onPress={() => onChange(!on)}>
       {lead}
-      <Copy style={fill}>{label}</Copy>
+      <ThemedText style={fill}>{label}</ThemedText>
       <View style={[styles.box, box]}>
         {on && <Icon name="check" size={18} color={onAction} />}
       </View>

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@cwg/advice';
+import { HOUR_MS } from '@cwg/contracts';
 import { z } from 'zod';
 import { PlatformError } from '../platform-error';
 import type { AthleteApi, ListedRide, ListedRoute, PlatformAdapter, Refusal } from './adapter';

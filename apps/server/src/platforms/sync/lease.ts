@@ -1,4 +1,4 @@
-import { instantOf } from '@cwg/advice';
+import { instantOf } from '@cwg/contracts';
 import type { Updateable } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../database/schema';

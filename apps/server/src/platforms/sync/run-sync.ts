@@ -1,4 +1,4 @@
-import { HOUR_MS, instantOf } from '@cwg/advice';
+import { HOUR_MS, instantOf } from '@cwg/contracts';
 import type { Services } from '../../services';
 import { PlatformError } from '../platform-error';
 import type { Platform } from '../platform-settings';

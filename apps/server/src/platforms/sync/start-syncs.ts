@@ -1,4 +1,4 @@
-import { instantOf } from '@cwg/advice';
+import { instantOf } from '@cwg/contracts';
 import type { Services } from '../../services';
 import { waitBriefly } from '../background';
 import type { ConnectionRow } from '../connections';

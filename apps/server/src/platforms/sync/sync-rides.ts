@@ -1,4 +1,4 @@
-import { instantOf } from '@cwg/advice';
+import { instantOf } from '@cwg/contracts';
 import type { Tables } from '../../database/schema';
 import type { Services } from '../../services';
 import type { AthleteApi, ListedRide, Listing } from '../adapters/adapter';

@@ -28,7 +28,7 @@ export interface RoutesOutcome {
 async function fetchRoute(api: AthleteApi, route: ListedRoute): Promise<Fetched> {
   const track = await route.fetchTrack(api);
   try {
-    return track ? measureRoute(track) : 'other sport';
+    return track ? await measureRoute(track) : 'other sport';
   } catch (error) {
     if (error instanceof ApiError) return 'unusable';
     throw error;

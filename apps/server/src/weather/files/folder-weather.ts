@@ -20,6 +20,7 @@ const MAX_ATTEMPTS = 50;
 /** Weather from the GRIB2 files in a folder. Resolves once the folder has been scanned. */
 export async function openFolderWeather(
   dir: string,
+  dataDir: string,
   log: Pick<Logger, 'warn' | 'error'>,
   { rescanMs = RESCAN_MS, maxFiles }: FolderWeatherOptions = {},
 ): Promise<WeatherSource> {

@@ -1,4 +1,4 @@
-import { instantOf, HOUR_MS } from '@cwg/advice';
+import { HOUR_MS, instantOf } from '@cwg/contracts';
 import type { RideExtent, RideWeather } from '../weather-source';
 import { locate, type TilePosition } from './grid-geometry';
 import type { OpenRun, RideFrames, RunCache } from './run-cache';

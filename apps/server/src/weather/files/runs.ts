@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@cwg/advice';
+import { HOUR_MS } from '@cwg/contracts';
 import type { Grid, GribField } from '@cwg/grib';
 import type { FileVersion } from './list-files';
 import { ESSENTIALS, type Quantity } from './quantities';

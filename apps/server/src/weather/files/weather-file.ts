@@ -1,5 +1,5 @@
 import { open } from 'node:fs/promises';
-import { HOUR_MS } from '@cwg/advice';
+import { HOUR_MS } from '@cwg/contracts';
 import {
   DamagedGrib,
   decodeField,

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import {
   Action,
   announce,
-  Awaiting,
+  LoadingOrFailure,
   Card,
-  Copy,
+  ThemedText,
   Hint,
   Notice,
   Page,
-  Problem,
+  FieldError,
   useLoaded,
   useTask,
 } from '@/components/ui';
@@ -41,7 +41,7 @@ function Offer({ label, main, take, thanks }: OfferProps): ReactNode {
   return (
     <>
       <Action look={main ? 'main' : 'outline'} label={label} busy={task.busy} onPress={task.run} />
-      <Problem>{task.failure?.message}</Problem>
+      <FieldError>{task.failure?.message}</FieldError>
     </>
   );
 }
@@ -61,10 +61,10 @@ export function PaywallScreen(): ReactNode {
   return (
     <Page>
       {me?.user.plan === 'free' && me.quota.remaining === 0 && <Notice warn>{words.spent}</Notice>}
-      <Copy kind="headline" role="heading" aria-level={2}>
+      <ThemedText kind="headline" role="heading" aria-level={2}>
         {words.heading}
-      </Copy>
-      <Copy tone="quiet">{words.detail}</Copy>
+      </ThemedText>
+      <ThemedText tone="quiet">{words.detail}</ThemedText>
       {canTry && (
         <Card>
           <Offer main label={words.startTrial} take={startTrial} thanks={words.trialStarted} />
@@ -73,7 +73,7 @@ export function PaywallScreen(): ReactNode {
       )}
       {price.value ? (
         <Card>
-          <Copy kind="heading">{priceLabel(price.value)}</Copy>
+          <ThemedText kind="heading">{priceLabel(price.value)}</ThemedText>
           <Offer
             main={!canTry}
             label={words.subscribe}
@@ -83,7 +83,7 @@ export function PaywallScreen(): ReactNode {
           <Hint>{words.stores[price.value.store]}</Hint>
         </Card>
       ) : (
-        <Awaiting failure={price.failure} onRetry={price.reload} />
+        <LoadingOrFailure failure={price.failure} onRetry={price.reload} />
       )}
       <RestoreAction />
     </Page>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Action, announce, Problem, useTask } from '@/components/ui';
+import { Action, announce, FieldError, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { restorePurchases } from '../application/plan';
 
@@ -12,7 +12,7 @@ export function RestoreAction(): ReactNode {
   return (
     <>
       <Action look="text" label={words.restore} busy={task.busy} onPress={task.run} />
-      <Problem>{task.failure?.message}</Problem>
+      <FieldError>{task.failure?.message}</FieldError>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Action, Problem, useTask } from '@/components/ui';
+import { Action, FieldError, useTask } from '@/components/ui';
 import { authorize } from '../application/authorization';
 
 interface AuthorizeActionProps extends Pick<ComponentProps<typeof Action>, 'label' | 'look'> {
@@ -12,7 +12,7 @@ export function AuthorizeAction({ platform, purpose, ...action }: AuthorizeActio
   return (
     <>
       <Action {...action} busy={task.busy} onPress={task.run} />
-      <Problem>{task.failure?.message}</Problem>
+      <FieldError>{task.failure?.message}</FieldError>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Action, Awaiting, Copy, Page, Trouble, useTask } from '@/components/ui';
+import { Action, LoadingOrFailure, ThemedText, Page, LoadFailure, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { useWhenShown } from '@/navigation/use-when-shown';
 import { isSyncing, refreshConnections, sync, useConnections } from '../application/connections';
@@ -14,7 +14,7 @@ export function ConnectionsScreen(): ReactNode {
   if (!overview)
     return (
       <Page>
-        <Awaiting failure={failure} onRetry={refreshConnections} />
+        <LoadingOrFailure failure={failure} onRetry={refreshConnections} />
       </Page>
     );
 
@@ -23,8 +23,8 @@ export function ConnectionsScreen(): ReactNode {
   const canSync = live.some(({ status }) => status === 'connected');
   return (
     <Page footer={canSync && <Action label={words.syncNow} busy={busy} onPress={syncNow.run} />}>
-      <Copy tone="quiet">{words.detail}</Copy>
-      <Trouble failure={failure} showingSaved onRetry={refreshConnections} />
+      <ThemedText tone="quiet">{words.detail}</ThemedText>
+      <LoadFailure failure={failure} showingSaved onRetry={refreshConnections} />
       {overview.platforms.map((entry) => (
         <PlatformCard
           key={entry.platform}

@@ -1,6 +1,16 @@
 import type { Connection, PlatformList } from '@cwg/contracts';
 import { useState, type ReactNode } from 'react';
-import { Action, Card, Copy, Hint, Notice, Problem, Row, Tag, useTask } from '@/components/ui';
+import {
+  Action,
+  Card,
+  ThemedText,
+  Hint,
+  Notice,
+  FieldError,
+  Row,
+  Tag,
+  useTask,
+} from '@/components/ui';
 import { useFigures } from '@/features/preferences/application/preferences';
 import { momentLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
@@ -20,7 +30,7 @@ function Disconnect({ platform, name }: Platform): ReactNode {
     return <Action look="danger" label={words.disconnect(name)} onPress={() => setAsking(true)} />;
   return (
     <>
-      <Copy role="alert">{words.question(name)}</Copy>
+      <ThemedText role="alert">{words.question(name)}</ThemedText>
       <Action
         look="outline"
         label={words.keep}
@@ -35,7 +45,7 @@ function Disconnect({ platform, name }: Platform): ReactNode {
         disabled={keep.busy}
         onPress={drop.run}
       />
-      <Problem>{(keep.failure ?? drop.failure)?.message}</Problem>
+      <FieldError>{(keep.failure ?? drop.failure)?.message}</FieldError>
       <Action look="text" label={strings.common.cancel} onPress={() => setAsking(false)} />
     </>
   );
@@ -66,9 +76,9 @@ export function PlatformCard({
   return (
     <Card gap="s">
       <Row spread wrap>
-        <Copy kind="heading" role="heading" aria-level={2}>
+        <ThemedText kind="heading" role="heading" aria-level={2}>
           {name}
-        </Copy>
+        </ThemedText>
         <Tag warm={status === 'expired'}>{words.statuses[status]}</Tag>
       </Row>
       {connection && <SyncState connection={connection} name={name} />}

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   Column,
-  Copy,
+  ThemedText,
   fill,
   Hint,
   Icon,
@@ -28,11 +28,11 @@ export function ForecastRow({ forecast }: { forecast: Forecast }): ReactNode {
     <RowsCard>
       <TapRow onPress={() => router.push(`/forecast/${forecast.id}`)}>
         <Column gap="xs" style={fill}>
-          <Copy kind="strong">{outfitAtStart(forecast.recommendation).title}</Copy>
+          <ThemedText kind="strong">{outfitAtStart(forecast.recommendation).title}</ThemedText>
           <Column gap="hair">
-            <Copy kind="small" numberOfLines={2}>
+            <ThemedText kind="small" numberOfLines={2}>
               {forecast.routeName}
-            </Copy>
+            </ThemedText>
             <Hint>{rideLine(forecast, figures)}</Hint>
           </Column>
           {(stale || source !== 'files') && (

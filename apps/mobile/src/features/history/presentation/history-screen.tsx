@@ -1,15 +1,15 @@
 import type { Forecast } from '@cwg/contracts';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import {
-  Awaiting,
+  LoadingOrFailure,
   Card,
   Choice,
   Column,
-  Copy,
+  ThemedText,
   ListPage,
   MoreAction,
   Overline,
-  Trouble,
+  LoadFailure,
 } from '@/components/ui';
 import { forecastList, useForecasts } from '@/features/forecast/application/forecasts';
 import { ForecastRow } from '@/features/forecast/presentation/forecast-row';
@@ -51,17 +51,17 @@ export function HistoryScreen(): ReactNode {
       end={hasMore && <MoreAction load={() => forecastList.showMore()} />}
     >
       {items ? (
-        <Trouble failure={failure} showingSaved onRetry={refresh} />
+        <LoadFailure failure={failure} showingSaved onRetry={refresh} />
       ) : (
-        <Awaiting failure={failure} onRetry={refresh} />
+        <LoadingOrFailure failure={failure} onRetry={refresh} />
       )}
       {forecasts.length > 0 && (
         <Choice tabs label={words.views} options={words.tabs} value={view} onChange={setView} />
       )}
       {items?.length === 0 && (
         <Card>
-          <Copy kind="heading">{words.empty}</Copy>
-          <Copy tone="quiet">{words.emptyDetail}</Copy>
+          <ThemedText kind="heading">{words.empty}</ThemedText>
+          <ThemedText tone="quiet">{words.emptyDetail}</ThemedText>
         </Card>
       )}
     </ListPage>

@@ -1,6 +1,6 @@
 import type { Forecast } from '@cwg/contracts';
 import { useCallback, type ReactNode } from 'react';
-import { Awaiting, Card, Copy, Fact, Hint, useLoaded } from '@/components/ui';
+import { LoadingOrFailure, Card, ThemedText, Fact, Hint, useLoaded } from '@/components/ui';
 import { useFigures } from '@/features/preferences/application/preferences';
 import { capitalised, garmentList } from '@/localization/garments';
 import { strings } from '@/localization/strings';
@@ -17,9 +17,9 @@ export function PatternCard({ latest: { routeId, routeName } }: { latest: Foreca
   } = useLoaded(useCallback(() => loadPattern(routeId), [routeId]));
   return (
     <Card gap="s">
-      <Copy kind="strong" role="heading" aria-level={2}>
+      <ThemedText kind="strong" role="heading" aria-level={2}>
         {routeName}
-      </Copy>
+      </ThemedText>
       {pattern ? (
         <>
           <Hint>{words.over(pattern.forecastCount)}</Hint>
@@ -34,7 +34,7 @@ export function PatternCard({ latest: { routeId, routeName } }: { latest: Foreca
           <Fact name={words.topItems} value={capitalised(garmentList(pattern.topItems))} />
         </>
       ) : (
-        <Awaiting failure={failure} onRetry={reload} />
+        <LoadingOrFailure failure={failure} onRetry={reload} />
       )}
     </Card>
   );

@@ -2,16 +2,16 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   Action,
-  Awaiting,
+  LoadingOrFailure,
   Card,
-  Copy,
+  ThemedText,
   ListPage,
   MoreAction,
   Notice,
   Overline,
   Row,
   Section,
-  Trouble,
+  LoadFailure,
   useNow,
 } from '@/components/ui';
 import { SyncNotices } from '@/features/connections/presentation/sync-notices';
@@ -32,8 +32,8 @@ const toConnections = (): void => router.push('/connections');
 function NoRoutes(): ReactNode {
   return (
     <Card>
-      <Copy kind="heading">{words.empty}</Copy>
-      <Copy tone="quiet">{words.emptyDetail}</Copy>
+      <ThemedText kind="heading">{words.empty}</ThemedText>
+      <ThemedText tone="quiet">{words.emptyDetail}</ThemedText>
       <Action label={words.import} onPress={toImport} />
       <Action look="outline" label={words.connect} onPress={toConnections} />
       <SampleRouteAction onAdded={({ id }) => router.push(`/plan/${id}`)} />
@@ -70,9 +70,9 @@ export function HomeScreen(): ReactNode {
       onRefresh={pullToRefresh}
       end={hasMore && <MoreAction load={() => routeList.showMore()} />}
     >
-      {items && <Trouble failure={failure} showingSaved onRetry={refreshHome} />}
+      {items && <LoadFailure failure={failure} showingSaved onRetry={refreshHome} />}
       <Overview />
-      {!items && <Awaiting failure={failure} onRetry={refreshHome} />}
+      {!items && <LoadingOrFailure failure={failure} onRetry={refreshHome} />}
       {items?.length === 0 && <NoRoutes />}
       {items && items.length > 0 && (
         <>

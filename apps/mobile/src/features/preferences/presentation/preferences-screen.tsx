@@ -3,7 +3,7 @@ import { effortSchema, GARMENTS, type Preferences } from '@cwg/contracts';
 import type { ReactNode } from 'react';
 import {
   announce,
-  Awaiting,
+  LoadingOrFailure,
   Card,
   CheckRow,
   Choice,
@@ -12,7 +12,7 @@ import {
   Page,
   RowsCard,
   Section,
-  Trouble,
+  LoadFailure,
 } from '@/components/ui';
 import { useConnections } from '@/features/connections/application/connections';
 import { refreshMe, useMe } from '@/features/session/application/session';
@@ -97,8 +97,8 @@ export function PreferencesScreen(): ReactNode {
   useWhenShown(refreshMe);
   return (
     <Page title={words.title}>
-      {me && <Trouble failure={failure} showingSaved onRetry={refreshMe} />}
-      {me ? <PreferencesForm /> : <Awaiting failure={failure} onRetry={refreshMe} />}
+      {me && <LoadFailure failure={failure} showingSaved onRetry={refreshMe} />}
+      {me ? <PreferencesForm /> : <LoadingOrFailure failure={failure} onRetry={refreshMe} />}
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { round, type Figures } from '@cwg/advice';
 import { SPEED_RANGE_KMH } from '@cwg/contracts';
 import type { ReactNode } from 'react';
-import { Action, Copy, Row } from '@/components/ui';
+import { Action, ThemedText, Row } from '@/components/ui';
 import { strings } from '@/localization/strings';
 
 interface SpeedRowProps {
@@ -27,12 +27,12 @@ export function SpeedRow({ effort, kmh, figures, onChange }: SpeedRowProps): Rea
   };
   return (
     <Row spread wrap>
-      <Copy>{effort}</Copy>
+      <ThemedText>{effort}</ThemedText>
       <Row gap="m">
         {step(-1)}
-        <Copy kind="strong" aria-live="polite" style={{ minWidth: 68, textAlign: 'center' }}>
+        <ThemedText kind="strong" aria-live="polite" style={{ minWidth: 68, textAlign: 'center' }}>
           {figures.of('speed', kmh)}
-        </Copy>
+        </ThemedText>
         {step(1)}
       </Row>
     </Row>

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Action, announce, Card, Copy, Problem, useTask } from '@/components/ui';
+import { Action, announce, Card, ThemedText, FieldError, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { deleteRoute } from '../application/routes';
 
@@ -16,8 +16,8 @@ export function DeleteRoute({ id }: { id: string }): ReactNode {
   if (!asking) return <Action look="danger" label={words.remove} onPress={() => setAsking(true)} />;
   return (
     <Card>
-      <Copy role="alert">{words.removeQuestion}</Copy>
-      <Problem>{task.failure?.message}</Problem>
+      <ThemedText role="alert">{words.removeQuestion}</ThemedText>
+      <FieldError>{task.failure?.message}</FieldError>
       <Action look="outline" label={strings.common.cancel} onPress={() => setAsking(false)} />
       <Action look="danger" label={words.remove} busy={task.busy} onPress={task.run} />
     </Card>

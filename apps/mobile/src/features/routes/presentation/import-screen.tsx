@@ -2,7 +2,7 @@ import type { Route } from '@cwg/contracts';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Action, Card, Copy, Notice, Page, useTask } from '@/components/ui';
+import { Action, Card, ThemedText, Notice, Page, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { importFile, pickFile } from '../application/routes';
 import { SampleRouteAction } from './sample-route-action';
@@ -27,10 +27,10 @@ export function ImportScreen(): ReactNode {
   return (
     <Page>
       <Card>
-        <Copy kind="heading">{words.heading}</Copy>
-        <Copy tone="quiet">{words.detail}</Copy>
+        <ThemedText kind="heading">{words.heading}</ThemedText>
+        <ThemedText tone="quiet">{words.detail}</ThemedText>
         <Action label={words.choose} busy={busy} onPress={run} />
-        {file && <Copy kind="smallStrong">{file.name}</Copy>}
+        {file && <ThemedText kind="smallStrong">{file.name}</ThemedText>}
         {failure && (
           <Notice warn action={FINAL.includes(failure.code) ? undefined : retry}>
             {failure.message}

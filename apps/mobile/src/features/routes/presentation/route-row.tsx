@@ -1,7 +1,7 @@
 import type { Route } from '@cwg/contracts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Column, Copy, fill, Hint, Row, RowsCard, Tag, TapRow } from '@/components/ui';
+import { Column, ThemedText, fill, Hint, Row, RowsCard, Tag, TapRow } from '@/components/ui';
 import { usePlatformName } from '@/features/connections/application/connections';
 import { useFigures } from '@/features/preferences/application/preferences';
 import { strings } from '@/localization/strings';
@@ -15,9 +15,9 @@ export function RouteRow({ route }: { route: Route }): ReactNode {
       <TapRow onPress={() => router.push(`/plan/${route.id}`)}>
         <Column gap="hair" style={fill}>
           <Row spread wrap gap="xs">
-            <Copy kind="strong" numberOfLines={2}>
+            <ThemedText kind="strong" numberOfLines={2}>
               {route.name}
-            </Copy>
+            </ThemedText>
             <Tag>{platform ?? strings.home.fileBadge}</Tag>
           </Row>
           <Hint>{routeFacts(route, figures)}</Hint>

@@ -1,6 +1,6 @@
 import type { Route } from '@cwg/contracts';
 import type { ReactNode } from 'react';
-import { Action, Problem, useTask } from '@/components/ui';
+import { Action, FieldError, useTask } from '@/components/ui';
 import { useMe } from '@/features/session/application/session';
 import { strings } from '@/localization/strings';
 import { addSampleRoute } from '../application/routes';
@@ -13,7 +13,7 @@ export function SampleRouteAction({ onAdded }: { onAdded(route: Route): void }):
   return (
     <>
       <Action look="text" label={strings.home.sample} busy={task.busy} onPress={task.run} />
-      <Problem>{task.failure?.message}</Problem>
+      <FieldError>{task.failure?.message}</FieldError>
     </>
   );
 }

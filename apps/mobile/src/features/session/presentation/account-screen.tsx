@@ -1,7 +1,16 @@
 import type { User } from '@cwg/contracts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Action, Awaiting, Card, Copy, Overline, Page, Trouble, useTask } from '@/components/ui';
+import {
+  Action,
+  LoadingOrFailure,
+  Card,
+  ThemedText,
+  Overline,
+  Page,
+  LoadFailure,
+  useTask,
+} from '@/components/ui';
 import { RestoreAction } from '@/features/billing/presentation/restore-action';
 import { dateLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
@@ -21,8 +30,8 @@ function PlanCard({ user }: { user: User }): ReactNode {
   return (
     <Card>
       <Overline>{words.plan}</Overline>
-      <Copy kind="heading">{words.plans[user.plan]}</Copy>
-      {detail && <Copy tone="quiet">{detail}</Copy>}
+      <ThemedText kind="heading">{words.plans[user.plan]}</ThemedText>
+      {detail && <ThemedText tone="quiet">{detail}</ThemedText>}
       {user.plan !== 'pro' && (
         <Action label={words.upgrade} onPress={() => router.push('/paywall')} />
       )}
@@ -40,12 +49,12 @@ export function AccountScreen(): ReactNode {
     <Page title={words.title}>
       {me ? (
         <>
-          <Copy tone="quiet">{me.user.email ?? words.platformOnly}</Copy>
-          <Trouble failure={failure} showingSaved onRetry={refreshMe} />
+          <ThemedText tone="quiet">{me.user.email ?? words.platformOnly}</ThemedText>
+          <LoadFailure failure={failure} showingSaved onRetry={refreshMe} />
           <PlanCard user={me.user} />
         </>
       ) : (
-        <Awaiting failure={failure} onRetry={refreshMe} />
+        <LoadingOrFailure failure={failure} onRetry={refreshMe} />
       )}
       <Action
         look="outline"

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Action, announce, Field, Notice, Page, Problem, useTask } from '@/components/ui';
+import { Action, announce, Field, Notice, Page, FieldError, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { deleteAccount } from '../application/session';
 
@@ -21,7 +21,7 @@ export function DeleteAccountScreen(): ReactNode {
         onChangeText={setTyped}
         autoCapitalize="characters"
       />
-      <Problem>{task.failure?.message}</Problem>
+      <FieldError>{task.failure?.message}</FieldError>
       <Action
         label={words.removeNow}
         disabled={typed.trim().toUpperCase() !== words.confirmWord}

@@ -4,12 +4,12 @@ import type { TextInput } from 'react-native';
 import {
   Action,
   Card,
-  Copy,
+  ThemedText,
   Field,
   GarmentGlyph,
   Hint,
   Page,
-  Problem,
+  FieldError,
   Row,
   useTask,
 } from '@/components/ui';
@@ -42,8 +42,8 @@ export function SignInScreen(): ReactNode {
             <GarmentGlyph key={garment} garment={garment} size={44} />
           ))}
         </Row>
-        <Copy kind="heading">{words.title}</Copy>
-        <Copy tone="quiet">{words.pitch}</Copy>
+        <ThemedText kind="heading">{words.title}</ThemedText>
+        <ThemedText tone="quiet">{words.pitch}</ThemedText>
       </Card>
       <Field
         label={words.email}
@@ -68,7 +68,7 @@ export function SignInScreen(): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
-      <Problem>{task.failure?.message}</Problem>
+      <FieldError>{task.failure?.message}</FieldError>
       <Action label={words.submit} busy={task.busy} onPress={submit} />
       <Hint>{words.hint}</Hint>
       <PlatformSignIn />

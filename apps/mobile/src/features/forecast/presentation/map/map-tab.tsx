@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Action, Card, Choice, Column, Copy, Fact, fill, Hint, Row } from '@/components/ui';
+import { Action, Card, Choice, Column, ThemedText, Fact, fill, Hint, Row } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { useColors } from '@/theme/theme';
 import { Legend } from '../legend';
@@ -35,7 +35,7 @@ function SegmentCard({
     <Column aria-live="polite">
       <Row>
         <Column gap="hair" style={fill}>
-          <Copy kind="strong">{words.segment(selected + 1, segments.length)}</Copy>
+          <ThemedText kind="strong">{words.segment(selected + 1, segments.length)}</ThemedText>
           <Hint>{`${stretch} · ${figures.time(etaAt)}`}</Hint>
         </Column>
         <Action

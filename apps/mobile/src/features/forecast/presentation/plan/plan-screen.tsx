@@ -6,12 +6,12 @@ import {
   Action,
   Choice,
   Column,
-  Copy,
+  ThemedText,
   Field,
   Hint,
   ItemPage,
   Page,
-  Problem,
+  FieldError,
   Row,
   Section,
   TimeField,
@@ -56,7 +56,7 @@ function Plan({ route }: { route: Route }): ReactNode {
   return (
     <Page footer={<ForecastAction routeId={route.id} request={request} />}>
       <Column gap="hair">
-        <Copy kind="heading">{route.name}</Copy>
+        <ThemedText kind="heading">{route.name}</ThemedText>
         <Hint>{routeFacts(route, figures)}</Hint>
       </Column>
       <Section title={words.start}>
@@ -68,7 +68,7 @@ function Plan({ route }: { route: Route }): ReactNode {
           onChange={(day) => change({ day })}
         />
         <Row spread wrap>
-          <Copy>{words.time}</Copy>
+          <ThemedText>{words.time}</ThemedText>
           <TimeField
             label={words.time}
             value={form.time}
@@ -76,7 +76,7 @@ function Plan({ route }: { route: Route }): ReactNode {
             onChange={(time) => change({ time })}
           />
         </Row>
-        <Problem>{plan.startProblem}</Problem>
+        <FieldError>{plan.startProblem}</FieldError>
       </Section>
       <Section title={words.effort}>
         <Choice
@@ -100,7 +100,7 @@ function Plan({ route }: { route: Route }): ReactNode {
             />
           ))}
         </Row>
-        <Problem>{plan.durationProblem}</Problem>
+        <FieldError>{plan.durationProblem}</FieldError>
         {!form.duration && (
           <Hint>{words.atSpeed(figures.of('speed', preferences[SPEED_FIELD[form.effort]]))}</Hint>
         )}

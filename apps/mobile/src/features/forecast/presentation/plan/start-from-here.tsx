@@ -1,6 +1,6 @@
 import { isLoop, type Figures } from '@cwg/advice';
 import type { ReactNode } from 'react';
-import { Action, Column, Hint, Notice, Problem, useTask } from '@/components/ui';
+import { Action, Column, Hint, Notice, FieldError, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { findJoining, type Joining } from '../../application/joining';
 
@@ -43,7 +43,7 @@ export function StartFromHere({
   return (
     <Column>
       <Action look="outline" label={words.fromHere} busy={busy} disabled={denied} onPress={run} />
-      {denied ? <Hint>{failure.message}</Hint> : <Problem>{failure?.message}</Problem>}
+      {denied ? <Hint>{failure.message}</Hint> : <FieldError>{failure?.message}</FieldError>}
       {joining && <Notice warn>{words.far(figures.of('distance', joining.awayKm))}</Notice>}
     </Column>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { Column, Copy, Hint, Row, useCardWidth } from '@/components/ui';
+import { Column, ThemedText, Hint, Row, useCardWidth } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { useColors } from '@/theme/theme';
 import { linePath, scale } from '../plotting';
@@ -63,7 +63,9 @@ export function FeelTrend({
       </Svg>
       <Row spread wrap gap="xs">
         <Hint>{strings.wear.trend}</Hint>
-        <Copy kind="smallStrong">{start === finish ? start : `${start} → ${finish}`}</Copy>
+        <ThemedText kind="smallStrong">
+          {start === finish ? start : `${start} → ${finish}`}
+        </ThemedText>
       </Row>
     </Column>
   );

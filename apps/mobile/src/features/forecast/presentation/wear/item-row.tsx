@@ -1,7 +1,17 @@
 import type { Figures } from '@cwg/advice';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column, Copy, Fact, fill, GarmentGlyph, Hint, Row, Tag, TapRow } from '@/components/ui';
+import {
+  Column,
+  ThemedText,
+  Fact,
+  fill,
+  GarmentGlyph,
+  Hint,
+  Row,
+  Tag,
+  TapRow,
+} from '@/components/ui';
 import { garmentLabel } from '@/localization/garments';
 import { strings } from '@/localization/strings';
 import { radius, space, useColors } from '@/theme/theme';
@@ -37,11 +47,11 @@ export function ItemRow({ item, figures }: ItemRowProps): ReactNode {
         <GarmentGlyph garment={item.item} />
         <Column gap="hair" style={fill}>
           <Row spread wrap gap="xs">
-            <Copy kind="strong">{garmentLabel(item.item)}</Copy>
+            <ThemedText kind="strong">{garmentLabel(item.item)}</ThemedText>
             {item.timing && <Tag warm>{item.timing}</Tag>}
           </Row>
           <Hint>{item.reason}</Hint>
-          {item.note && <Copy kind="small">{item.note}</Copy>}
+          {item.note && <ThemedText kind="small">{item.note}</ThemedText>}
         </Column>
       </TapRow>
       {open && <Sum item={item} figures={figures} />}

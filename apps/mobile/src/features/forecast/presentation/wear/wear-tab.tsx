@@ -4,7 +4,7 @@ import {
   BelowTheFold,
   Card,
   Column,
-  Copy,
+  ThemedText,
   GarmentGlyph,
   Hint,
   Notice,
@@ -32,16 +32,18 @@ function HeadlineCard({ forecast, figures, stops }: TabProps & { stops: StopView
     <Card style={{ borderColor: edge }}>
       <Column gap="xs">
         <Overline>{words.atStart}</Overline>
-        <Copy kind="headline">{title}</Copy>
-        {others.length > 0 && <Copy>{words.plus(garmentList(others))}</Copy>}
+        <ThemedText kind="headline">{title}</ThemedText>
+        {others.length > 0 && <ThemedText>{words.plus(garmentList(others))}</ThemedText>}
       </Column>
       <Row wrap gap="xs">
         {worn.map((garment) => (
           <GarmentGlyph key={garment} garment={garment} size={worn.length > 7 ? 30 : 40} />
         ))}
       </Row>
-      {pocketed.length > 0 && <Copy tone="accent">{words.pockets(garmentList(pocketed))}</Copy>}
-      <Copy kind="strong">{weatherLine(forecast, figures)}</Copy>
+      {pocketed.length > 0 && (
+        <ThemedText tone="accent">{words.pockets(garmentList(pocketed))}</ThemedText>
+      )}
+      <ThemedText kind="strong">{weatherLine(forecast, figures)}</ThemedText>
       <FeelTrend forecast={forecast} figures={figures} stopsKm={stops.map(({ km }) => km)} />
     </Card>
   );
@@ -53,12 +55,12 @@ function Stops({ stops, figures }: { stops: StopView[]; figures: TabProps['figur
       <RowsCard>
         {stops.map(({ km, time, lines }) => (
           <Column key={km} gap="hair" style={styles.stop}>
-            <Copy
+            <ThemedText
               kind="smallStrong"
               tone="accent"
-            >{`${time} · ${figures.of('distance', km)}`}</Copy>
+            >{`${time} · ${figures.of('distance', km)}`}</ThemedText>
             {lines.map((line) => (
-              <Copy key={line}>{line}</Copy>
+              <ThemedText key={line}>{line}</ThemedText>
             ))}
           </Column>
         ))}

@@ -2,7 +2,7 @@ import { lowest, type Figures } from '@cwg/advice';
 import moment from 'moment';
 import type { ReactNode } from 'react';
 import { Path, Rect } from 'react-native-svg';
-import { Card, Copy } from '@/components/ui';
+import { Card, ThemedText } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { useColors } from '@/theme/theme';
 import { DASHES, Legend } from '../legend';
@@ -34,7 +34,7 @@ export function RainCard({ forecast, figures }: TabProps): ReactNode {
   if (points.every(({ precipProbPct, precipMmH }) => precipProbPct === 0 && precipMmH === 0)) {
     return (
       <Card>
-        <Copy>{words.dry}</Copy>
+        <ThemedText>{words.dry}</ThemedText>
       </Card>
     );
   }
@@ -54,7 +54,7 @@ export function RainCard({ forecast, figures }: TabProps): ReactNode {
 
   return (
     <Card>
-      <Copy>{summary}</Copy>
+      <ThemedText>{summary}</ThemedText>
       <Chart
         summary={summary}
         distanceKm={distanceKm}

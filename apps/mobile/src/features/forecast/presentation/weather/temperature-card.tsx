@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { Card, Copy } from '@/components/ui';
+import { Card, ThemedText } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { useColors } from '@/theme/theme';
 import { DASHES, Legend } from '../legend';
@@ -34,7 +34,7 @@ export function TemperatureCard({ forecast, figures }: TabProps): ReactNode {
 
   return (
     <Card>
-      <Copy>{summary}</Copy>
+      <ThemedText>{summary}</ThemedText>
       <Chart
         summary={summary}
         distanceKm={forecast.distanceKm}

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Action, Card, Copy } from '@/components/ui';
+import { Action, Card, ThemedText } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { space } from '@/theme/theme';
 import type { TabProps } from '../tab-props';
@@ -25,7 +25,7 @@ export function WindTable({ forecast: { segments, samples }, figures }: TabProps
       <View role="table" aria-label={words.wind}>
         <View role="row" style={styles.row}>
           {heads.map((head, column) => (
-            <Copy
+            <ThemedText
               key={head}
               role="columnheader"
               kind="smallStrong"
@@ -33,7 +33,7 @@ export function WindTable({ forecast: { segments, samples }, figures }: TabProps
               style={column ? styles.cell : styles.first}
             >
               {head}
-            </Copy>
+            </ThemedText>
           ))}
         </View>
         {segments
@@ -44,25 +44,25 @@ export function WindTable({ forecast: { segments, samples }, figures }: TabProps
             const head = effect === 'head';
             return (
               <View key={index} role="row" accessible style={styles.row}>
-                <Copy
+                <ThemedText
                   role="cell"
                   kind="small"
                   style={styles.first}
-                >{`${distance(startKm)}–${distance(endKm)}`}</Copy>
-                <Copy role="cell" kind="small" style={styles.cell}>
+                >{`${distance(startKm)}–${distance(endKm)}`}</ThemedText>
+                <ThemedText role="cell" kind="small" style={styles.cell}>
                   {figures.bare('speed', wind.windKmh)}
-                </Copy>
-                <Copy role="cell" kind="small" style={styles.cell}>
+                </ThemedText>
+                <ThemedText role="cell" kind="small" style={styles.cell}>
                   {effect === 'calm' ? '–' : compassPoint(wind.windFromDeg)}
-                </Copy>
-                <Copy
+                </ThemedText>
+                <ThemedText
                   role="cell"
                   kind={head ? 'smallStrong' : 'small'}
                   tone={head ? 'accent' : 'text'}
                   style={styles.cell}
                 >
                   {words.windEffects[effect]}
-                </Copy>
+                </ThemedText>
               </View>
             );
           })}

@@ -1,4 +1,4 @@
-import { haversineKm } from './sphere';
+import { haversineKm } from '../geometry/sphere';
 
 const FIRST_CAPACITY = 1024;
 

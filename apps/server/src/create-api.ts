@@ -4,16 +4,16 @@ import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
 import { existsSync } from 'node:fs';
-import { accountsApi } from '../accounts/accounts-api';
-import { riderFor, type SignedIn } from '../accounts/sessions';
-import { billingApi } from '../billing/billing-api';
-import { forecastsApi } from '../forecasts/forecasts-api';
-import { platformsApi } from '../platforms/platforms-api';
-import { routesApi } from '../routes/routes-api';
-import type { Services } from '../services';
-import { ApiError } from './api-error';
-import { MAX_JSON_BYTES } from './input';
-import { webApp } from './web-app';
+import { accountsApi } from './accounts/accounts-api';
+import { riderFor, type SignedIn } from './accounts/sessions';
+import { billingApi } from './billing/billing-api';
+import { forecastsApi } from './forecasts/forecasts-api';
+import { platformsApi } from './platforms/platforms-api';
+import { routesApi } from './routes/routes-api';
+import type { Services } from './services';
+import { ApiError } from './http/api-error';
+import { MAX_JSON_BYTES } from './http/input';
+import { webApp } from './http/web-app';
 
 function refuse(c: Context, { code, message, retryAfterSeconds }: ApiError): Response {
   if (retryAfterSeconds) c.header('Retry-After', String(retryAfterSeconds));

@@ -4,23 +4,23 @@ import { textStyles, useColors, type ColorRole } from '@/theme/theme';
 
 const BEFORE_UNIT = /(\d) (?=[°%]|(?:km|mm|mph|mi|min|h|m|ft|in|AM|PM|MB)\b)/g;
 
-interface CopyProps extends TextProps {
+interface ThemedTextProps extends TextProps {
   children: string;
   kind?: keyof typeof textStyles;
   tone?: ColorRole;
 }
 
 /** All text in the app. A figure never wraps away from its unit. */
-export function Copy({
+export function ThemedText({
   children,
   kind = 'plain',
   tone = 'text',
   style,
   ...rest
-}: CopyProps): ReactNode {
+}: ThemedTextProps): ReactNode {
   const color = useColors()[tone];
   return (
-    <Text style={[textStyles[kind], styles.copy, { color }, style]} {...rest}>
+    <Text style={[textStyles[kind], styles.text, { color }, style]} {...rest}>
       {children.replace(BEFORE_UNIT, '$1\u00a0')}
     </Text>
   );
@@ -28,10 +28,10 @@ export function Copy({
 
 export function Hint({ children }: { children: string }): ReactNode {
   return (
-    <Copy kind="small" tone="quiet">
+    <ThemedText kind="small" tone="quiet">
       {children}
-    </Copy>
+    </ThemedText>
   );
 }
 
-const styles = StyleSheet.create({ copy: { flexShrink: 1 } });
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

@@ -1,0 +1,117 @@
+import type { Slot } from '@cwg/contracts';
+
+const count = (amount: number, noun: string): string =>
+  `${amount} ${noun}${amount === 1 ? '' : 's'}`;
+
+export const adviceStrings = {
+  wear: {
+    atStart: 'At the start',
+    nothingOwned: 'Nothing you own fits this ride',
+    longSleeves: 'long sleeves',
+    plus: (items: string): string => `Plus ${items}.`,
+    pockets: (items: string): string => `In your pockets: ${items}.`,
+    feels: (range: string): string => `Feels like ${range}`,
+    onDescents: (temperature: string): string => `${temperature} on descents`,
+    rainFrom: (time: string): string => `rain from ${time}`,
+    rainAtStart: 'rain at the start',
+    rainChance: (percent: number): string => `${percent} % chance of rain`,
+    dry: 'dry',
+    trend: 'Real-feel along the ride',
+    trendSummary: (start: string, finish: string, stops: number): string =>
+      `Real-feel along the ride: ${start} at the start and ${finish} at the finish, with ${count(stops, 'stop')} to change.`,
+    packing: 'Packing list',
+    nothingToPack: 'Nothing to carry: it all stays on.',
+    packingGroups: {
+      pocket: 'Pack for later',
+      later: 'Wear now, pocket later',
+      always: 'On all the way',
+    },
+    slots: {
+      torso: 'Torso',
+      legs: 'Legs',
+      'hands-arms': 'Hands and arms',
+      head: 'Head',
+      rain: 'Rain',
+      accessories: 'Accessories',
+    } satisfies Record<Slot, string>,
+    change: {
+      on: (time: string): string => `on at ${time}`,
+      off: (time: string): string => `off at ${time}`,
+    },
+    ifRain: 'if it rains',
+    changes: 'Along the way',
+    stop: {
+      on: (items: string): string => `Put on ${items}`,
+      off: (items: string): string => `Take off ${items}`,
+    },
+    sumHint: 'Shows the sum behind this item',
+    sum: {
+      air: 'Air',
+      chill: (speed: string): string => `Wind chill at ${speed}`,
+      effort: 'Effort',
+      coasting: 'Effort, coasting',
+      offset: 'Your offset',
+      effective: (time: string): string => `For you at ${time}`,
+      chance: 'Chance of rain',
+      intensity: 'Intensity',
+      uv: 'UV index',
+      below: (garment: string, limit: string): string => `${garment}: below ${limit}.`,
+      from: (limit: string): string => `Right from ${limit} up.`,
+      rain: (chance: number, rate: string): string =>
+        `Rain gear: from a ${chance} % chance and ${rate}.`,
+      possible: (chance: number): string => `A light cover: from a ${chance} % chance.`,
+      downpour: (chance: number, rate: string): string =>
+        `A jacket in case: from a ${chance} % chance and ${rate}.`,
+      wetCold: (limit: string): string => `For rain in air below ${limit}.`,
+      strongSun: (index: number): string => `Sun cover: from UV ${index}.`,
+      longSun: (index: number): string => `Sunscreen: from UV ${index} on a long ride.`,
+      dark: 'Lights: for any part between sunset and sunrise.',
+    },
+  },
+  weather: {
+    temperature: 'Temperature',
+    air: 'Air',
+    realFeel: 'Real-feel',
+    temperatureSummary: (air: string, feels: string): string =>
+      `The air is ${air}, and it feels like ${feels}.`,
+    rain: 'Rain',
+    chance: 'Chance',
+    intensity: 'Intensity',
+    dry: 'No rain is expected.',
+    noRain: (chance: number): string => `No rain is expected. The chance peaks at ${chance} %.`,
+    shower: (time: string, rate: string, chance: number): string =>
+      `Rain around ${time}, at ${rate}. The chance peaks at ${chance} %.`,
+    rainSummary: (from: string, to: string, rate: string, time: string, chance: number): string =>
+      `Rain between ${from} and ${to}, heaviest at ${time} with ${rate}. The chance peaks at ${chance} %.`,
+    wind: 'Wind',
+    windFrom: 'From',
+    windEffect: 'Effect',
+    allSegments: (total: number): string => `Show all ${total} segments`,
+    windEffects: { head: 'Head', tail: 'Tail', cross: 'Cross', calm: 'Calm' },
+    compass: ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'],
+    humidity: 'Highest humidity',
+    uv: 'Highest UV index',
+    unknown: 'Unknown',
+    percent: (value: number): string => `${value} %`,
+  },
+  map: {
+    layer: 'Map layer',
+    layers: { temperature: 'Temperature', rain: 'Rain', wind: 'Wind' },
+    summary: 'The route, coloured by the chosen layer. The buttons below step through it.',
+    key: 'North is up. Arrows point where the wind blows to. The start is S and the finish F.',
+    start: 'S',
+    finish: 'F',
+    both: 'S/F',
+    below: (limit: string): string => `Below ${limit}`,
+    from: (limit: string): string => `${limit} or more`,
+    rainBands: ['Dry', 'Possible', 'Rain', 'Heavy rain'],
+    windBands: ['Tailwind', 'Calm or cross', 'Headwind', 'Strong headwind'],
+    segment: (number: number, total: number): string => `Segment ${number} of ${total}`,
+    previous: 'Previous segment',
+    next: 'Next segment',
+    temperature: (air: string, feels: string): string => `${air}, feels like ${feels}`,
+    rain: (chance: number, rate: string): string => `${chance} % chance, ${rate}`,
+    wind: (speed: string, from: string, effect: string): string =>
+      `${speed} from ${from} (${effect})`,
+  },
+} as const;

@@ -1,0 +1,10 @@
+import { accountStrings } from './account';
+import { adviceStrings } from './advice';
+import { commonStrings } from './common';
+import { ridesStrings } from './rides';
+
+/**
+ * Every visible string of the app. The advice's own sentences are in `@cwg/advice`, which the
+ * server shares.
+ */
+export const strings = { ...commonStrings, ...accountStrings, ...ridesStrings, ...adviceStrings };

@@ -1,0 +1,38 @@
+import type { Direction, Route, Visibility } from '@cwg/contracts';
+import type { Generated } from 'kysely';
+
+export interface RouteTables {
+  routes: {
+    id: string;
+    user_id: string;
+    source: Route['source'];
+    platform: string | null;
+    connection_id: string | null;
+    external_id: string | null;
+    name: string;
+    distance_km: number;
+    /** Null when the route has no heights. */
+    elevation_gain_m: number | null;
+    hill_factor_forward: number;
+    hill_factor_reverse: number;
+    visibility: Visibility;
+    created_at: string;
+    deleted_at: string | null;
+    /** The rider deleted this synced route, so no sync brings it back. */
+    dismissed: Generated<number>;
+  };
+  route_layouts: {
+    route_id: string;
+    direction: Direction;
+    /** JSON. */
+    layout: string;
+  };
+  route_tracks: {
+    route_id: string;
+    /** JSON. */
+    course: string;
+    /** JSON: the index of the first point of each unbroken piece. */
+    piece_starts: string;
+    points: Buffer;
+  };
+}

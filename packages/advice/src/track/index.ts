@@ -1,0 +1,2 @@
+export { surveyTrack } from './survey';
+export { Track } from './track';
