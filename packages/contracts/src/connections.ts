@@ -11,6 +11,8 @@ export const platformListSchema = z.object({
       name: z.string(),
       /** False when the operator has given no credentials for it. */
       configured: z.boolean(),
+      /** The words that the platform's terms ask for wherever its data is shown. */
+      credit: z.string().nullable().default(null),
     }),
   ),
 });
@@ -20,7 +22,10 @@ const connectionSchema = z.object({
   id: z.string(),
   userId: z.string(),
   platform: platformSchema,
+  /** `revoked`: the rider withdrew access on the platform, and what came from it is deleted. */
   status: z.enum(['connected', 'expired', 'revoked']),
+  /** Still connected, but the platform refused the last sync, which reconnecting may mend. */
+  refused: z.boolean().default(false),
   externalAthleteId: z.string(),
   /** When the last complete sync ended. */
   lastSyncAt: z.string().nullable(),
@@ -30,6 +35,10 @@ const connectionSchema = z.object({
   problem: z.string().nullable(),
 });
 export type Connection = z.infer<typeof connectionSchema>;
+
+export function needsReconnect({ status, refused }: Connection): boolean {
+  return status !== 'connected' || refused;
+}
 
 export const connectionsSchema = platformListSchema.extend({
   connections: z.array(connectionSchema),
@@ -68,3 +77,21 @@ export const syncRequestSchema = z.object({
   /** Sync only connections whose last sync was over 6 hours ago, or did not finish. */
   ifDue: z.boolean().default(false),
 });
+
+/** All that opens an account. */
+export const waysInSchema = z.object({
+  /** The address that signs in with a password, if the account has one. */
+  email: z.string().nullable(),
+  platforms: z.array(
+    z.object({
+      platform: platformSchema,
+      name: z.string(),
+      athleteId: z.string(),
+      /** Whether removing it would also end a connection. */
+      connected: z.boolean(),
+      /** False for the last way in. */
+      removable: z.boolean(),
+    }),
+  ),
+});
+export type WaysIn = z.infer<typeof waysInSchema>;

@@ -13,6 +13,7 @@ function toConnection(row: ConnectionRow, now: number): Connection {
     userId: row.user_id,
     platform: row.platform,
     status: row.status,
+    refused: false,
     externalAthleteId: row.athlete_id,
     lastSyncAt: row.last_sync_at,
     progress: syncing ? { done: row.progress_done ?? 0, total: row.progress_total } : null,

@@ -30,10 +30,11 @@ export function openPlatforms(
 
 export function listPlatforms({ configured }: Platforms): PlatformList {
   return {
-    platforms: ADAPTERS.map(({ id, name }) => ({
+    platforms: ADAPTERS.map(({ id, name, credit = null }) => ({
       platform: id,
       name,
       configured: configured.has(id),
+      credit,
     })),
   };
 }

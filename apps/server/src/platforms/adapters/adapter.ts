@@ -82,6 +82,8 @@ export interface PlatformAdapter {
   /** Names the platform in the API and, in capitals, in its settings. */
   id: string;
   name: string;
+  /** The words that its terms ask for beside its data. */
+  credit?: string;
   defaults: Pick<Client, 'authUrl' | 'apiUrl'>;
   authorize: { path: string; params: Record<string, string> };
   tokenRequest(client: Client, grant: Grant): PlatformRequest;

@@ -88,6 +88,7 @@ function diagnose({ status, headers, body }: Refusal, now: number): PlatformErro
 export const strava: PlatformAdapter = {
   id: 'strava',
   name: 'Strava',
+  credit: 'Powered by Strava',
   defaults: { authUrl: 'https://www.strava.com', apiUrl: 'https://www.strava.com/api/v3' },
   authorize: {
     path: '/oauth/authorize',
