@@ -17,10 +17,11 @@ test('it tells what each run covers, and what is skipped and why', async () => {
 Run 2026-06-21 00:00 UTC (12 files)
   Area    45°N to 50°N, 2°W to 3°E (21 x 21 nodes, 0.25° apart)
   Fields  temperature, wind u, wind v, rain, cloud
-  Hours   0 to 3: 2026-06-21 00:00 UTC to 2026-06-21 03:00 UTC
+  Hours   0 to 2: 2026-06-21 00:00 UTC to 2026-06-21 02:00 UTC
   Hours   5 to 12: 2026-06-21 05:00 UTC to 2026-06-21 12:00 UTC
+  No gusts: wind cautions go by the mean wind
   No humidity: it is shown as unknown
-  No terrain: temperatures are not corrected to the route's height
+  No terrain: the height correction needs another run that has it
 
 Run 2026-06-20 18:00 UTC (1 file)
   Area    45°N to 50°N, 5°E to 10°E (21 x 21 nodes, 0.25° apart)

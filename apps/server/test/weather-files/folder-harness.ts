@@ -48,18 +48,38 @@ export async function openFolder(dir, { start = ISSUED, ...options } = {}) {
   const source = await openFolderWeather(dir, dir, log, { rescanMs: 3_600_000, ...options });
   onTestFinished(() => source.close());
 
-  async function forecast(first, last, place = HOME, ...otherPlaces) {
-    const [from, to] = [start + first * HOUR_MS, start + last * HOUR_MS];
-    const weather = await source.forRide({ places: [place, ...otherPlaces], from, to });
-    const point = await weather.getHourlyPointForecast(place.lat, place.lon, from, to);
-    return {
-      ...point,
-      issuedAt: Date.parse(weather.origin.issuedAt),
-      /** One value of each hour, to two decimals. */
-      each: (key) => point.hours.map((hour) => Math.round(hour[key] * 100) / 100 + 0),
+  const timeOf = (hour) => start + hour * HOUR_MS;
+  /** A ride over some hours, and a way to ask for any hours at its first place. */
+  async function ride(first, last, place = HOME, ...otherPlaces) {
+    const places = [place, ...otherPlaces];
+    const weather = await source.forRide({ places, from: timeOf(first), to: timeOf(last) });
+    return async (from, to) => {
+      const { lat, lon } = place;
+      const point = await weather.getHourlyPointForecast(lat, lon, timeOf(from), timeOf(to));
+      return {
+        ...point,
+        issuedAt: Date.parse(weather.origin.issuedAt),
+        hourNumbers: point.hours.map(({ time }) => (time - start) / HOUR_MS),
+        /** One value of each hour, to two decimals. */
+        each: (key) => point.hours.map((hour) => Math.round(hour[key] * 100) / 100 + 0),
+      };
     };
   }
-  return { source, logged, forecast };
+  const forecast = async (first, last, ...places) =>
+    (await ride(first, last, ...places))(first, last);
+  return { source, logged, ride, forecast };
+}
+
+export const OLDER = at(-6);
+export const olderRun = (changes = {}) =>
+  run({ issuedAt: OLDER, hours: hoursFrom(0, 24), temperature: 278.15, ...changes });
+export const without = (...missing) => hoursFrom(0, 12).filter((hour) => !missing.includes(hour));
+
+/** An older run of 5 °C, and a newer one of 10 °C. */
+export function twoRuns(newer = {}, older = {}) {
+  const dir = tempFolder();
+  writeRun(join(dir, 'gfs.20260620/18'), olderRun(older));
+  return { dir, paths: writeRun(join(dir, 'gfs.20260621/00'), run(newer)) };
 }
 
 export function openRun(changes) {

@@ -16,33 +16,26 @@ import {
   GRID,
   HOME,
   ISSUED,
+  OLDER,
+  olderRun,
   openFolder,
   openRun,
   run,
   steadyRain,
   tempFolder,
+  twoRuns,
+  without,
 } from './folder-harness';
 import { encodeStep, hoursFrom, writeRun } from './generated-run';
 
-const OLDER = at(-6);
-const olderRun = (changes) =>
-  run({ issuedAt: OLDER, hours: hoursFrom(0, 24), temperature: 278.15, ...changes });
-const without = (...missing) => hoursFrom(0, 12).filter((hour) => !missing.includes(hour));
 const eventually = (check) => vi.waitFor(check, { timeout: 20_000 });
 const skipped = (logged) =>
   logged.filter(({ path }) => path).map(({ path, reason }) => [basename(path), reason]);
 
-/** An older run of 5 °C, and a newer one of 10 °C. */
-function twoRuns(newer, older) {
-  const dir = tempFolder();
-  writeRun(join(dir, 'gfs.20260620/18'), olderRun(older));
-  return { dir, paths: writeRun(join(dir, 'gfs.20260621/00'), run(newer)) };
-}
-
 describe('choosing a run', () => {
   test('the newest wins where it covers the whole ride', async () => {
     const { forecast } = await openFolder(twoRuns({ grid: { ...GRID, rows: 10 } }).dir);
-    expect((await forecast(0, 12)).issuedAt).toBe(ISSUED);
+    expect((await forecast(0, 11)).issuedAt).toBe(ISSUED);
     expect((await forecast(10, 13)).each('tempC')).toEqual([5, 5, 5, 5]);
     expect((await forecast(-1, 2)).issuedAt).toBe(OLDER);
     expect((await forecast(1, 2, HOME, { lat: 48, lon: 8 })).issuedAt).toBe(OLDER);
@@ -54,7 +47,7 @@ describe('choosing a run', () => {
       { rainBucket: steadyRain(5) },
     );
     const { forecast } = await openFolder(dir);
-    expect((await forecast(2, 3)).each('precipMmH')).toEqual([1, 1]);
+    expect((await forecast(1, 2)).each('precipMmH')).toEqual([1, 1]);
     expect((await forecast(2, 4)).each('precipMmH')).toEqual([5, 5, 5]);
   });
 
@@ -68,9 +61,21 @@ describe('choosing a run', () => {
     expect((await forecast(3, 5)).issuedAt).toBe(OLDER);
   });
 
+  test("a ride that ends in an arriving run's last step gets the older run's rain", async () => {
+    const fromHour20 = (lead) => (_, __, hour) => 3 * Math.max(hour - lead - 20, 0);
+    const { dir } = twoRuns(
+      { hours: hoursFrom(0, 20), rainBucket: undefined, rainTotal: fromHour20(0) },
+      { hours: hoursFrom(0, 30), rainBucket: undefined, rainTotal: fromHour20(6) },
+    );
+    const { forecast } = await openFolder(dir);
+    expect((await forecast(18, 19)).issuedAt).toBe(ISSUED);
+    expect((await forecast(18, 20)).each('precipMmH')).toEqual([0, 0, 3]);
+  });
+
   test('a run with a hole serves the rides on either side, and none across it', async () => {
     const { forecast } = await openRun({ hours: without(4, 5) });
-    expect((await forecast(0, 3)).hours).toHaveLength(4);
+    expect((await forecast(0, 2)).hours).toHaveLength(3);
+    await expect(forecast(0, 3)).rejects.toThrow('gap');
     expect((await forecast(6, 12)).hours).toHaveLength(7);
     await expect(forecast(3, 6)).rejects.toThrow('gap');
   });
@@ -208,7 +213,7 @@ describe('files that are of no use', () => {
     mkdirSync(join(dir, 'links'));
     symlinkSync(dir, join(dir, 'links/loop'));
     const { forecast, logged } = await openFolder(dir);
-    expect((await forecast(0, 12)).issuedAt).toBe(ISSUED);
+    expect((await forecast(0, 11)).issuedAt).toBe(ISSUED);
     expect(skipped(logged).sort()).toEqual([
       ['empty', 'the file is empty'],
       ['error.html', 'not a GRIB file'],

@@ -17,6 +17,7 @@ export interface RunSpec {
   temperature?: Values;
   windU?: Values;
   windV?: Values;
+  gust?: Values;
   humidity?: Values;
   cloud?: Values;
   ozone?: Values;
@@ -32,6 +33,7 @@ export const FIELD_IDS = {
   temperature: { code: [0, 0], level: [103, 2] },
   windU: { code: [2, 2], level: [103, 10] },
   windV: { code: [2, 3], level: [103, 10] },
+  gust: { code: [2, 22], level: [1, 0] },
   humidity: { code: [1, 1], level: [103, 2] },
   cloud: { code: [6, 1], level: [10, 0] },
   ozone: { code: [14, 0], level: [200, 0] },

@@ -4,10 +4,13 @@ import { openFolder } from './folder-harness';
 
 const expected = readExpected();
 
+const openSamples = (name) =>
+  openFolder(samplePath(''), { start: Date.parse(expected[name].referenceTime) });
+
 /** Runs a check for each of ecCodes' values of a field, with every sample in the one folder. */
 async function forEachValue(name, code, check) {
-  const { referenceTime, nodes, values } = expected[name];
-  const { forecast } = await openFolder(samplePath(''), { start: Date.parse(referenceTime) });
+  const { nodes, values } = expected[name];
+  const { forecast } = await openSamples(name);
   const fields = values.filter((field) => field.code === code);
   expect(fields.length).toBeGreaterThan(2);
   for (const field of fields) {
@@ -33,17 +36,53 @@ describe.skipIf(!hasSamples)('real files', () => {
 
   test.each(GFS)('the rain of %s adds up to its running totals', (name) =>
     forEachValue(name, '0/1/8', async (forecast, { endHour }, mm) => {
+      const { hours } = await forecast(0, endHour - 1);
+      // From hour 120 a step lasts three hours, and its mean rate stands at the middle one.
+      const hoursOf = (hour) => (hour < 120 ? 1 : hour % 3 === 1 ? 3 : 0);
+      const fallen = hours.reduce((sum, { precipMmH }, hour) => sum + precipMmH * hoursOf(hour), 0);
       // Each rounding dip in the totals counts as a dry hour, and adds a little.
-      const excess = total(await forecast(0, endHour - 1)) - mm;
-      expect(excess).toBeGreaterThan(-0.001);
-      expect(excess).toBeLessThan(0.1);
+      expect(fallen - mm).toBeGreaterThan(-0.001);
+      expect(fallen - mm).toBeLessThan(0.1);
     }),
   );
 
-  test('ECMWF rain with the same header is read as amounts per step', () =>
-    forEachValue(ECMWF, '0/1/8', async (forecast, { startHour, endHour }, mm) => {
-      if (startHour > 0) expect(total(await forecast(startHour, endHour - 1))).toBeCloseTo(mm, 3);
-    }));
+  // In m/s, from ecCodes: grib_get -w shortName=gust -l <lat>,<lon>,1
+  test.each([
+    [GFS[0], { lat: 43.5, lon: 16.5 }, { 0: 1.4031, 51: 4.2, 92: 9.8, 120: 17.8125 }],
+    [GFS[1], { lat: 48, lon: -1.75 }, { 0: 13.175, 36: 1.075, 64: 17.6, 156: 20.7125 }],
+  ])("%s gives ecCodes' gusts", async (name, place, gusts) => {
+    const { forecast } = await openSamples(name);
+    for (const [hour, ms] of Object.entries(gusts)) {
+      const { hours } = await forecast(Number(hour), Number(hour), place);
+      expect(hours[0].gustKmh).toBeCloseTo(ms * 3.6, 2);
+    }
+  });
+
+  test.each(GFS)('each hour of %s has the rain that falls in it', async (name) => {
+    const { nodes, values } = expected[name];
+    const { forecast } = await openSamples(name);
+    const totals = values.filter(({ code }) => code === '0/1/8');
+    const hourly = totals.flatMap((later) => {
+      const earlier = totals.find(({ endHour }) => endHour === later.endHour - 1);
+      const amounts = earlier ? later.atNodes.map((mm, node) => mm - earlier.atNodes[node]) : [];
+      return amounts.map((mm, node) => ({ mm, hour: earlier.endHour, place: nodes[node] }));
+    });
+    expect(hourly.some(({ mm }) => mm > 0.05)).toBe(true);
+    for (const { mm, hour, place } of hourly) {
+      expect(total(await forecast(hour, hour, place))).toBeCloseTo(Math.max(mm, 0), 2);
+    }
+  });
+
+  test('ECMWF rain with the same header is read as amounts per step', async () => {
+    const amounts = [];
+    await forEachValue(ECMWF, '0/1/8', async (forecast, { startHour, endHour }, mm) => {
+      // Only a 3-hour step has an hour at its middle.
+      if (startHour === 0 || endHour - startHour !== 3) return;
+      expect(total(await forecast(startHour + 1, startHour + 1))).toBeCloseTo(mm / 3, 3);
+      amounts.push(mm);
+    });
+    expect(Math.max(...amounts)).toBeGreaterThan(0.05);
+  });
 
   test('the GFS sample with every input gives every output', async () => {
     const start = Date.parse('2011-10-08T00:00:00Z');

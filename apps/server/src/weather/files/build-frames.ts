@@ -69,6 +69,7 @@ async function buildFrame(
   const temperature = await blend(timeline.temperature.get(hour));
   const windU = await blend(timeline.windU.get(hour));
   const windV = await blend(timeline.windV.get(hour));
+  const gust = await blend(timeline.gust.get(hour));
   const humidity = await blend(timeline.humidity.get(hour));
   const cloud = await blend(timeline.cloud.get(hour) ?? rateAt(timeline.meanCloud, hour));
   const ozone = await blend(timeline.ozone.get(hour));
@@ -93,6 +94,7 @@ async function buildFrame(
         tempC: temperature[at]! - KELVIN_AT_0_C,
         eastKmh: windU[at]! * KMH_PER_MS,
         northKmh: windV[at]! * KMH_PER_MS,
+        gustKmh: gust[at]! * KMH_PER_MS,
         precipMmH: Math.max(rain[at]!, 0),
         precipProbPct: rainChance(patch, rainAround, radiusKm, x, y),
         humidityPct: Math.min(Math.max(humidity[at]!, 0), 100),

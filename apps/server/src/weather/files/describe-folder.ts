@@ -72,7 +72,7 @@ async function describeHours(run: Run, catalogue: Catalogue): Promise<string[]> 
   const [first, last] = forecastHours(run) ?? [0, 0];
   const stretches: [number, number][] = [];
   for (let hour = first; hour < last; hour++) {
-    if (coverageOf(timeline, hour, hour + 1) === 'none') continue;
+    if (!coverageOf(timeline, hour, hour + 1)) continue;
     const open = stretches.at(-1);
     if (open?.[1] === hour) open[1] = hour + 1;
     else stretches.push([hour, hour + 1]);
@@ -86,9 +86,10 @@ async function describeHours(run: Run, catalogue: Catalogue): Promise<string[]> 
 
 function describeShortcomings({ hours }: Run): string[] {
   return [
+    !hours.gust && 'No gusts: wind cautions go by the mean wind',
     !hours.humidity && 'No humidity: it is shown as unknown',
     !hours.cloud && !hours.meanCloud && 'No cloud: UV is estimated for a clear sky',
-    !hours.terrain && "No terrain: temperatures are not corrected to the route's height",
+    !hours.terrain && 'No terrain: the height correction needs another run that has it',
   ].filter((line) => line !== false);
 }
 

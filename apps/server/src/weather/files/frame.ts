@@ -6,6 +6,7 @@ export interface NodeWeather {
   tempC: number;
   eastKmh: number;
   northKmh: number;
+  gustKmh: number;
   precipMmH: number;
   precipProbPct: number;
   humidityPct: number;
@@ -14,7 +15,8 @@ export interface NodeWeather {
 }
 
 const [TEMP, EAST, NORTH, RAIN, CHANCE, HUMIDITY, UV, ELEVATION] = [0, 1, 2, 3, 4, 5, 6, 7];
-const CHANNELS = 8;
+const GUST = 8;
+const CHANNELS = 9;
 const ROW = TILE_NODES * CHANNELS;
 /** Below this, a place lies too close to missing nodes for the other corners to speak for it. */
 const LEAST_KNOWN_WEIGHT = 0.25;
@@ -32,6 +34,7 @@ export class Frame {
     values[at + TEMP] = node.tempC;
     values[at + EAST] = node.eastKmh;
     values[at + NORTH] = node.northKmh;
+    values[at + GUST] = node.gustKmh;
     values[at + RAIN] = node.precipMmH;
     values[at + CHANCE] = node.precipProbPct;
     values[at + HUMIDITY] = node.humidityPct;
@@ -54,11 +57,13 @@ export class Frame {
     const east = this.sample(place, EAST);
     const north = this.sample(place, NORTH);
     const humidity = this.sample(place, HUMIDITY);
+    const gust = this.sample(place, GUST);
     return {
       time: this.time,
       tempC: this.sample(place, TEMP),
       windKmh: Math.sqrt(east * east + north * north),
       windFromDeg: compassDegrees(Math.atan2(-east, -north) / RADIANS),
+      gustKmh: Number.isNaN(gust) ? undefined : gust,
       precipProbPct: this.sample(place, CHANCE),
       precipMmH: this.sample(place, RAIN),
       humidityPct: Number.isNaN(humidity) ? null : humidity,

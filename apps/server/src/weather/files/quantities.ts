@@ -33,6 +33,7 @@ export const QUANTITIES = {
   temperature: instant('temperature', [0, 0], AT_2_M, KELVIN),
   windU: instant('wind u', [2, 2], AT_10_M, METRES_PER_SECOND),
   windV: instant('wind v', [2, 3], AT_10_M, METRES_PER_SECOND),
+  gust: instant('gusts', [2, 22], [...SURFACE, ...AT_10_M], METRES_PER_SECOND),
   rain: {
     label: 'rain',
     code: [1, 8],

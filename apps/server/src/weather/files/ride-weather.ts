@@ -1,15 +1,19 @@
-import { HOUR_MS, instantOf } from '@cwg/contracts';
+import type { WeatherHour } from '@cwg/advice';
+import { instantOf } from '@cwg/contracts';
 import type { RideExtent, RideWeather } from '../weather-source';
+import { wholeHours } from '../whole-hours';
+import type { Frame } from './frame';
 import { locate, type TilePosition } from './grid-geometry';
-import type { OpenRun, RideFrames, RunCache } from './run-cache';
-import { forecastHours, leadHour, type HourRange, type Run } from './runs';
-import { coverageOf } from './timeline';
+import type { RunCache } from './run-cache';
+import { isSameModel, leadHour, type Run } from './runs';
+import { coverageOf, COVERAGES, type Coverage } from './timeline';
+import { FileFailure } from './weather-file';
 
-interface Candidate {
-  opened: OpenRun;
-  hours: HourRange;
+interface Local {
+  run: Run;
   positions: TilePosition[];
 }
+type Hour = (WeatherHour | null)[];
 
 /** The weather of the newest run that covers the whole ride, or null. Throws a FileFailure. */
 export async function findRideWeather(
@@ -17,55 +21,72 @@ export async function findRideWeather(
   cache: RunCache,
   ride: RideExtent,
 ): Promise<RideWeather | null> {
-  const doubtful: Candidate[] = [];
-  for (const run of runs) {
-    const hours: HourRange = [leadHour(run, ride.from), leadHour(run, ride.to)];
-    const bounds = forecastHours(run);
-    if (!bounds || hours[0] < bounds[0] || hours[1] > bounds[1]) continue;
+  const locals = runs.flatMap((run) => {
     const positions = ride.places.map(({ lat, lon }) => locate(run.grid, lat, lon));
-    if (!positions.every((position) => position !== null)) continue;
+    return positions.every((position) => position !== null) ? { run, positions } : [];
+  });
 
-    const candidate = { opened: await cache.open(run), hours, positions };
-    const coverage = coverageOf(candidate.opened.timeline, ...hours);
-    if (coverage === 'doubtful') doubtful.push(candidate);
-    const weather = coverage === 'full' && (await load(candidate, cache, ride));
-    if (weather) return weather;
+  async function covers({ run }: Local, from: number, to: number): Promise<Coverage | null> {
+    const [first, last] = [leadHour(run, from), leadHour(run, to)];
+    const bounds = run.hours.temperature;
+    if (!bounds || first < bounds[0] || last > bounds[1]) return null;
+    return coverageOf((await cache.open(run)).timeline, first, last);
   }
-  for (const candidate of doubtful) {
-    const weather = await load(candidate, cache, ride);
-    if (weather) return weather;
+  async function framesAt({ run, positions }: Local, hour: number): Promise<Frame[]> {
+    const tiles = new Set(positions.map(({ tile }) => tile));
+    const frames = await cache.framesOf(await cache.open(run), tiles, [hour, hour]);
+    return positions.map(({ tile }) => frames.get(tile)![0]!);
+  }
+  async function read(local: Local, time: number): Promise<Hour> {
+    const frames = await framesAt(local, leadHour(local.run, time));
+    return local.positions.map((at, place) =>
+      frames[place]!.covers(at) ? frames[place]!.weatherAt(at) : null,
+    );
+  }
+  async function readAround(kin: Local[], time: number): Promise<Hour> {
+    try {
+      for (const coverage of ['full', 'doubtful']) {
+        for (const local of kin) {
+          if ((await covers(local, time, time)) === coverage) return await read(local, time);
+        }
+      }
+    } catch (error) {
+      if (!(error instanceof FileFailure)) throw error;
+    }
+    return [];
+  }
+
+  for (const coverage of COVERAGES) {
+    for (const chosen of locals) {
+      if ((await covers(chosen, ride.from, ride.to)) !== coverage) continue;
+      const hours = new Map<number, Hour | Promise<Hour>>();
+      for (const time of wholeHours(ride.from, ride.to)) hours.set(time, await read(chosen, time));
+      if ([...hours.values()].flat().includes(null)) continue;
+
+      const kin = [chosen, ...locals.filter(({ run }) => isSameModel(run, chosen.run))];
+      const withTerrain = kin.find(({ run }) => run.hours.terrain);
+      const terrain = withTerrain && (await framesAt(withTerrain, 0));
+      return {
+        origin: { source: 'files', issuedAt: instantOf(chosen.run.issuedAt) },
+        async getHourlyPointForecast(lat, lon, from, to) {
+          const place = ride.places.findIndex((at) => at.lat === lat && at.lon === lon);
+          if (place < 0) throw new RangeError("That place is not one of the ride's.");
+          const found: WeatherHour[] = [];
+          for (const time of wholeHours(from, to)) {
+            if (!hours.has(time)) hours.set(time, readAround(kin, time));
+            const hour = (await hours.get(time)!)[place];
+            if (hour) found.push(hour);
+            else if (time < ride.from) found.length = 0;
+            else break;
+          }
+          return {
+            hours: found,
+            elevationM: terrain?.[place]!.elevationAt(withTerrain!.positions[place]!),
+            rainIsAtHalfPast: true,
+          };
+        },
+      };
+    }
   }
   return null;
-}
-
-/** Null where the run's values are missing at a place of the ride. */
-async function load(
-  { opened, hours, positions }: Candidate,
-  cache: RunCache,
-  ride: RideExtent,
-): Promise<RideWeather | null> {
-  const frames = await cache.framesOf(opened, new Set(positions.map(({ tile }) => tile)), hours);
-  const isKnown = (position: TilePosition): boolean =>
-    frames.get(position.tile)!.every((frame) => frame.covers(position));
-  return positions.every(isKnown) ? viewOf(opened.run, frames, ride) : null;
-}
-
-/** Holds its frames, so that nothing which happens to the folder can change its answers. */
-function viewOf(run: Run, frames: RideFrames, ride: RideExtent): RideWeather {
-  return {
-    origin: { source: 'files', issuedAt: instantOf(run.issuedAt) },
-    getHourlyPointForecast(lat, lon, from, to) {
-      const position = locate(run.grid, lat, lon);
-      const tileFrames = position && frames.get(position.tile);
-      const first = Math.ceil((from - ride.from) / HOUR_MS);
-      const last = Math.floor((to - ride.from) / HOUR_MS);
-      if (!tileFrames || first < 0 || last >= tileFrames.length) {
-        throw new RangeError("A point forecast was asked for outside the ride's extent.");
-      }
-      return {
-        hours: tileFrames.slice(first, last + 1).map((frame) => frame.weatherAt(position)),
-        elevationM: tileFrames[0]!.elevationAt(position),
-      };
-    },
-  };
 }

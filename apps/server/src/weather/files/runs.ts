@@ -10,6 +10,7 @@ export type HourRange = readonly [first: number, last: number];
 /** One producer's model run on one grid. Fields of different runs are never combined. */
 export interface Run {
   key: string;
+  centre: number;
   issuedAt: number;
   grid: Grid;
   files: FileVersion[];
@@ -43,6 +44,7 @@ export function runsOf(fields: readonly WeatherField[]): Run[] {
   return mergeRuns(
     fields.map(({ file, quantity, grib }) => ({
       key: runKeyOf(grib),
+      centre: grib.centre,
       issuedAt: grib.referenceTime,
       grid: grib.grid,
       files: [file],
@@ -50,6 +52,10 @@ export function runsOf(fields: readonly WeatherField[]): Run[] {
     })),
   );
 }
+
+/** Such runs share their terrain, so their temperatures hold for the same heights. */
+export const isSameModel = (a: Run, b: Run): boolean =>
+  a.centre === b.centre && Math.abs(a.grid.lonStep / b.grid.lonStep - 1) < 0.001;
 
 export const leadHour = (run: Run, time: number): number => (time - run.issuedAt) / HOUR_MS;
 export const timeOf = (run: Run, hour: number): number => run.issuedAt + hour * HOUR_MS;

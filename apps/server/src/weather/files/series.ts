@@ -1,4 +1,4 @@
-import { stepsBetween } from './steps';
+import { stepsBetween, type Step } from './steps';
 import type { WeatherField } from './weather-file';
 
 /** A quantity at one hour, as a weighted sum of fields. */
@@ -39,31 +39,55 @@ export function instantSeries(fields: readonly WeatherField[]): Series {
 }
 
 /**
- * The rate in the hour that begins at each hour. A step's total is a window of its own or the
- * difference of two windows that share a start. Windows overlap, so they are never added.
+ * The rate at half past each hour. A step's mean rate holds for its middle, and the hours of a
+ * longer step lean towards the step beside them.
  */
 export function rateSeries(windows: readonly Window[]): Series {
+  const steps = meanRates(windows);
+  const middleOf = ({ start, end }: Step): number => (start + end) / 2;
+  const series = new Map<number, Blend>();
+  for (const [index, step] of steps.entries()) {
+    for (let hour = step.start; hour < step.end; hour++) {
+      const offset = hour + 0.5 - middleOf(step);
+      const beside = steps[index + Math.sign(offset)];
+      let { terms } = step;
+      if (beside && (beside.end === step.start || beside.start === step.end)) {
+        const share = offset / (middleOf(beside) - middleOf(step));
+        terms = [...scaled(terms, 1 - share), ...scaled(beside.terms, share)];
+      }
+      series.set(hour, { terms, isDoubtful: step.isDoubtful });
+    }
+  }
+  return series;
+}
+
+const scaled = (terms: Blend['terms'], factor: number): Blend['terms'] =>
+  terms.map(({ field, weight }) => ({ field, weight: weight * factor }));
+
+/**
+ * A step's total is a window of its own or the difference of two windows that share a start.
+ * Windows overlap, so they are never added.
+ */
+function meanRates(windows: readonly Window[]): (Step & Blend)[] {
   const byEnd = new Map<number, Map<number, Window>>();
   for (const window of windows) {
     byEnd.set(window.end, (byEnd.get(window.end) ?? new Map()).set(window.start, window));
   }
 
-  const series = new Map<number, Blend>();
-  const edges = windows.flatMap(({ start, end }) => [start, end]);
-  for (const { start, end, isDoubtful } of stepsBetween(edges)) {
+  return stepsBetween(windows.flatMap(({ start, end }) => [start, end])).flatMap((step) => {
+    const { start, end } = step;
     // The shortest window has the smallest numbers, and so the least rounding.
     const [whole] = [...(byEnd.get(end)?.values() ?? [])]
       .filter((window) => window.start === start || byEnd.get(start)?.has(window.start))
       .sort((a, b) => b.start - a.start);
-    if (!whole) continue;
+    if (!whole) return [];
     const before = byEnd.get(start)?.get(whole.start);
     const terms = [{ field: whole.field, weight: whole.toTotal / (end - start) }];
     if (before) terms.push({ field: before.field, weight: -before.toTotal / (end - start) });
-    for (let hour = start; hour < end; hour++) series.set(hour, { terms, isDoubtful });
-  }
-  return series;
+    return { ...step, terms };
+  });
 }
 
-/** The last step has no hour after it, so it takes the rate of the hour before. */
+/** A run's last step has no hour after it, so it holds the rate of the hour before. */
 export const rateAt = (series: Series, hour: number): Blend | undefined =>
   series.get(hour) ?? series.get(hour - 1);

@@ -1,6 +1,6 @@
 import { ESSENTIALS, type Quantity } from './quantities';
 import { rainWindows } from './rain-windows';
-import { instantSeries, rateAt, rateSeries, type Series } from './series';
+import { instantSeries, rateSeries, type Series } from './series';
 import type { WeatherField } from './weather-file';
 
 /** How to make each hour of a run from its fields. */
@@ -16,6 +16,7 @@ export async function buildTimeline(fields: readonly WeatherField[]): Promise<Ti
     temperature: instantSeries(of('temperature')),
     windU: instantSeries(of('windU')),
     windV: instantSeries(of('windV')),
+    gust: instantSeries(of('gust')),
     rain: rateSeries(await rainWindows(of('rain'))),
     humidity: instantSeries(of('humidity')),
     cloud: instantSeries(of('cloud')),
@@ -30,20 +31,25 @@ export async function buildTimeline(fields: readonly WeatherField[]): Promise<Ti
   };
 }
 
-/** Whether every essential quantity is known from the first hour to the last. */
-export function coverageOf(
-  timeline: Timeline,
-  first: number,
-  last: number,
-): 'full' | 'doubtful' | 'none' {
+/**
+ * How well a run covers some hours, best first. `ending` reaches the run's last step, after which
+ * the rain is unknown: more files may be on their way.
+ */
+export const COVERAGES = ['full', 'doubtful', 'ending'] as const;
+export type Coverage = (typeof COVERAGES)[number];
+
+/** Null unless every essential quantity is known from the first hour to the last. */
+export function coverageOf(timeline: Timeline, first: number, last: number): Coverage | null {
+  const { rain } = timeline;
+  const isEnding = !rain.has(last) && last === Math.max(...rain.keys()) + 1;
   let isDoubtful = false;
   for (const quantity of ESSENTIALS) {
-    const series = timeline[quantity];
-    for (let hour = first; hour <= last; hour++) {
-      const blend = quantity === 'rain' && hour === last ? rateAt(series, hour) : series.get(hour);
-      if (!blend) return 'none';
+    const lastOwn = quantity === 'rain' && isEnding ? last - 1 : last;
+    for (let hour = first; hour <= lastOwn; hour++) {
+      const blend = timeline[quantity].get(hour);
+      if (!blend) return null;
       isDoubtful ||= blend.isDoubtful;
     }
   }
-  return isDoubtful ? 'doubtful' : 'full';
+  return isEnding ? 'ending' : isDoubtful ? 'doubtful' : 'full';
 }
