@@ -13,7 +13,7 @@ type RouteRow = Selectable<Tables['routes']>;
 export type RouteOrigin = Pick<
   RouteRow,
   'user_id' | 'name' | 'visibility' | 'source' | 'platform' | 'connection_id' | 'external_id'
->;
+> & { athlete_id?: string };
 
 export function routeNotFound(): ApiError {
   return new ApiError('not_found', 'That route is no longer here.');

@@ -9,6 +9,8 @@ export interface RouteTables {
     platform: string | null;
     connection_id: string | null;
     external_id: string | null;
+    /** Whose route it is on the platform. Null for a file, and where 0.1.0 did not record it. */
+    athlete_id: string | null;
     name: string;
     distance_km: number;
     /** Null when the route has no heights. */
