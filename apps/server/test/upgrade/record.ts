@@ -34,11 +34,11 @@ const clock = `data:text/javascript,const real=Date.now;Date.now=()=>real()+(${s
 const [riders, routes, forecasts] = [{}, {}, {}];
 let url;
 
-async function withServer(settings, use) {
+async function withServer(settings, visit) {
   const command = ['--import', clock, ...BUILT, '--demo'];
   const server = runServer(command, { DATA_DIR: dir, PORT: '0', ...settings });
   url = await server.listening();
-  await use().finally(() => server.stop());
+  await visit().finally(() => server.stop());
 }
 
 const as = (rider) => clientFor(url, riders[rider]?.token);
