@@ -1,7 +1,10 @@
+import { RESET_CODE_HOURS } from '@cwg/contracts';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { pino } from 'pino';
 import { name, version } from '../../../package.json';
+import { issueResetCode } from './accounts/password-reset';
+import { openDatabase } from './database/open-database';
 import { WEB_BASE } from './http/web-app';
 import { readSettings, SettingsError } from './settings';
 import { startServer } from './start-server';
@@ -9,6 +12,7 @@ import { describeWeatherFolder } from './weather/files/describe-folder';
 
 const USAGE = `Usage: ${name} [--demo]
        ${name} weather [folder]
+       ${name} reset-code <e-mail address>
 
 Serves the API, and the web app under ${WEB_BASE}.
 
@@ -16,6 +20,7 @@ Serves the API, and the web app under ${WEB_BASE}.
   --version   Print the version
   --help      Print this text
   weather     Print what a folder of forecast files covers (WEATHER_DIR by default)
+  reset-code  Print a one-time code with which a rider sets a new password
 
 Settings, as environment variables:
   HOST, PORT        Where to listen (127.0.0.1, 8787)
@@ -44,6 +49,16 @@ async function describeWeather(folder = process.env.WEATHER_DIR): Promise<void> 
   console.log(await describeWeatherFolder(WEATHER_DIR));
 }
 
+async function printResetCode(email: string | undefined, demo: boolean): Promise<void> {
+  if (!email) throw new SettingsError("Name the rider's e-mail address.");
+  const settings = readSettings(process.env, demo);
+  const db = await openDatabase(settings, pino(process.stderr), { mustExist: true });
+  const code = await issueResetCode(db, email, Date.now()).finally(() => db.destroy());
+  if (!code) throw new SettingsError(`No account has the e-mail address ${email}.`);
+  console.error(`This code works once, within ${RESET_CODE_HOURS} hours:`);
+  console.log(code);
+}
+
 async function run(): Promise<void> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
@@ -53,11 +68,12 @@ async function run(): Promise<void> {
       help: { type: 'boolean', short: 'h' },
     },
   });
-  const [command, folder] = positionals;
+  const [command, argument] = positionals;
   if (values.help) console.log(USAGE);
   else if (values.version) console.log(version);
   else if (command === undefined) await serve(values.demo);
-  else if (command === 'weather') await describeWeather(folder);
+  else if (command === 'weather') await describeWeather(argument);
+  else if (command === 'reset-code') await printResetCode(argument, values.demo);
   else throw new SettingsError(`Unknown command "${command}". See --help.`);
 }
 

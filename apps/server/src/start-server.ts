@@ -1,4 +1,7 @@
+import { HOUR_MS } from '@cwg/contracts';
 import type { Logger } from 'pino';
+import { dropExpiredResetCodes } from './accounts/password-reset';
+import { dropEndedSessions } from './accounts/sessions';
 import { createApi } from './create-api';
 import { openDatabase } from './database/open-database';
 import { listen, type Listener } from './http/listen';
@@ -63,6 +66,9 @@ export async function startServer(options: ServerOptions): Promise<Listener> {
     );
     cleanUps.push(listener.close);
     await startUpkeep(services);
+    for (const chore of [dropEndedSessions, dropExpiredResetCodes]) {
+      await platforms.background.repeat(HOUR_MS, () => chore(services));
+    }
     return { url: listener.url, close };
   } catch (error) {
     await close();

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { Agent, request } from 'node:http';
 import { Readable } from 'node:stream';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -26,7 +27,13 @@ async function cluster() {
     });
     started.push(server);
     const url = await server.listening();
-    return { ...server, url, now: () => startAt, signIn: (login) => signIn(url, login) };
+    return {
+      ...server,
+      url,
+      now: () => startAt,
+      settings: store.settings,
+      signIn: (login) => signIn(url, login),
+    };
   };
 }
 
@@ -55,6 +62,28 @@ describe('the command', () => {
       1,
       expect.stringContaining('DATA_DIR'),
     ]);
+  });
+
+  test('prints a reset code beside a running server, or says why not', async () => {
+    const server = await (await cluster())();
+    const { login } = await server.signIn({ email: 'ada@example.com' });
+    const [status, output] = await run(['reset-code', 'Ada@Example.com'], server.settings);
+    const code = /^(\w{4}-){3}\w{4}$/m.exec(output)[0];
+    const reset = { ...login, code, password: 'another password' };
+    expect([status, (await clientFor(server.url).post('/auth/reset', reset)).status]).toEqual([
+      0, 200,
+    ]);
+
+    expect(await run(['reset-code', 'bob@example.com'], server.settings)).toEqual([
+      1,
+      expect.stringContaining('No account'),
+    ]);
+    const DATA_DIR = `${server.settings.DATA_DIR}-mistyped`;
+    expect(await run(['reset-code', login.email], { DATA_DIR })).toEqual([
+      1,
+      expect.stringContaining('DATA_DIR'),
+    ]);
+    expect(existsSync(DATA_DIR)).toBe(false);
   });
 
   test('finishes an upload that is under way before it shuts down', async () => {

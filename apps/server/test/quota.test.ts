@@ -1,4 +1,5 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { sampleWeather } from '../src/weather/sample-weather';
 import { riderWithRoute } from './support/rides';
 import { testServer } from './support/test-server';
 
@@ -6,12 +7,33 @@ const atOnce = async (count, call) => Promise.all(Array.from({ length: count }, 
 const statusesOf = (answers) => answers.map(({ status }) => status).sort();
 const quotaOf = async (rider) => (await rider.get('/me')).body.quota;
 
+/** Holds each call in its weather, past the first look at the quota, until all are there. */
+async function overlapping(count, call) {
+  const { forRide } = sampleWeather;
+  const waiting = [];
+  const held = vi.spyOn(sampleWeather, 'forRide').mockImplementation(async (extent) => {
+    await new Promise((release) => {
+      if (waiting.push(release) === count) for (const go of waiting) go();
+    });
+    return forRide(extent);
+  });
+  onTestFinished(() => held.mockRestore());
+  return atOnce(count, call).finally(() => held.mockRestore());
+}
+const onSampleWeather = () => testServer({ demo: true, settings: { WEATHER_FIXTURE: '' } });
+
 describe('the weekly quota', () => {
-  test('is exact under concurrent calls', async () => {
-    const rider = await riderWithRoute(await testServer());
-    const answers = await atOnce(35, () => rider.forecast());
-    expect(statusesOf(answers)).toEqual([...Array(20).fill(201), ...Array(15).fill(402)]);
-    expect((await rider.get('/forecasts?limit=100')).body.forecasts).toHaveLength(20);
+  test('is exact when calls overlap, also across the turn of the week', async () => {
+    const server = await onSampleWeather();
+    const rider = await riderWithRoute(server);
+    for (const weeks of [1, 2]) {
+      const answers = await overlapping(35, () => rider.forecast());
+      expect(statusesOf(answers)).toEqual([...Array(20).fill(201), ...Array(15).fill(402)]);
+      expect((await rider.get('/forecasts?limit=100')).body.forecasts).toHaveLength(20 * weeks);
+      const { remaining, resetsAt } = await quotaOf(rider);
+      expect(remaining).toBe(0);
+      server.setNow(resetsAt);
+    }
   });
 
   test.each([
@@ -67,10 +89,10 @@ describe('an Idempotency-Key', () => {
   const key = { 'idempotency-key': 'one tap' };
 
   test('spends one unit however often it is sent, even the last unit', async () => {
-    const rider = await riderWithRoute(await testServer());
+    const rider = await riderWithRoute(await onSampleWeather());
     await atOnce(19, () => rider.forecast());
     const answers = [
-      ...(await atOnce(5, () => rider.forecast({}, key))),
+      ...(await overlapping(5, () => rider.forecast({}, key))),
       await rider.forecast({}, key),
     ];
     expect(statusesOf(answers)).toEqual(Array(6).fill(201));
@@ -109,6 +131,20 @@ describe('the trial', () => {
     });
     expect((await fresh.post('/trial')).status).toBe(200);
   });
+
+  test('tells a second tap that it is running, for as long as it is', async () => {
+    const server = await testServer();
+    const rider = await server.signIn();
+    const refusals = async (count) =>
+      (await atOnce(count, () => rider.post('/trial'))).flatMap(({ body }) => body.error ?? []);
+    const running = { code: 'conflict', message: 'Your free trial is already running.' };
+    expect(await refusals(3)).toEqual([running, running]);
+    server.setNow('2027-01-20T07:59:59.999Z');
+    expect(await refusals(1)).toEqual([running]);
+    expect((await rider.get('/me')).body.user.trialEndsAt).toBe('2027-01-20T08:00:00.000Z');
+    server.setNow('2027-01-20T08:00:00Z');
+    expect((await refusals(1))[0].message).toContain('already had');
+  });
 });
 
 describe('Pro', () => {
@@ -123,10 +159,12 @@ describe('Pro', () => {
   test('lifts the quota for a year, which buying twice does not stretch', async () => {
     const server = await testServer({ settings: { BILLING: 'local' } });
     const rider = await riderWithRoute(server);
-    await rider.post('/billing/purchase');
+    const bought = (await rider.post('/billing/purchase')).body;
     expect(statusesOf(await atOnce(25, () => rider.forecast()))).toEqual(Array(25).fill(201));
-    server.setNow('2028-01-06T07:59:59Z');
-    expect((await rider.post('/billing/purchase')).body.entitlement.status).toBe('active');
+    for (const later of ['2027-05-01', '2027-09-01', '2028-01-06T07:59:59Z']) {
+      server.setNow(later);
+      expect((await rider.post('/billing/purchase')).body).toEqual(bought);
+    }
     server.setNow('2028-01-06T08:00:00Z');
     expect((await rider.get('/billing/entitlement')).body.entitlement.status).toBe('expired');
     expect((await rider.get('/me')).body.user.plan).toBe('free');

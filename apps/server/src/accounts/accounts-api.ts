@@ -1,12 +1,23 @@
-import { deviceSchema, preferencesPatchSchema, signInRequestSchema, type Me } from '@cwg/contracts';
+import {
+  accountDeletionQuerySchema,
+  deviceSchema,
+  passwordChangeSchema,
+  passwordResetRequestSchema,
+  preferencesPatchSchema,
+  signInRequestSchema,
+  type Me,
+} from '@cwg/contracts';
 import { Hono } from 'hono';
-import { jsonBody } from '../http/input';
+import { ApiError } from '../http/api-error';
+import { checked, jsonBody } from '../http/input';
 import { quotaOf } from '../quota/quota';
 import type { Services } from '../services';
-import { deleteAccount } from './delete-account';
-import { userForPassword } from './password-sign-in';
+import { changePassword } from './change-password';
+import { deleteAccount, isDeleted } from './delete-account';
+import { resetPassword } from './password-reset';
+import { signInWithPassword } from './password-sign-in';
 import { changePreferences } from './preferences';
-import { checkTimeZone, openSession, signedIn, type SignedIn } from './sessions';
+import { checkTimeZone, riderOfCall, signedIn, type SignedIn } from './sessions';
 
 const sessionPatchSchema = deviceSchema.pick({ timeZone: true });
 
@@ -18,10 +29,16 @@ export function accountsApi(services: Services): Hono<SignedIn> {
     .post('/auth/signin', async (c) => {
       const request = await jsonBody(c, signInRequestSchema);
       checkTimeZone(request.timeZone);
-      const address = limits.addressOf(c);
-      await limits.count('signIn', address);
-      const userId = await userForPassword(services, request, address);
-      return c.json(await openSession(services, userId, request));
+      return c.json(await signInWithPassword(services, request, limits.addressOf(c)));
+    })
+    .post('/auth/reset', async (c) => {
+      const request = await jsonBody(c, passwordResetRequestSchema);
+      checkTimeZone(request.timeZone);
+      return c.json(await resetPassword(services, request, limits.addressOf(c)));
+    })
+    .put('/auth/password', rider, async (c) => {
+      await changePassword(services, c.var.rider, await jsonBody(c, passwordChangeSchema));
+      return c.body(null, 204);
     })
     .post('/auth/signout', rider, async (c) => {
       await db.deleteFrom('sessions').where('token_hash', '=', c.var.rider.tokenHash).execute();
@@ -49,8 +66,15 @@ export function accountsApi(services: Services): Hono<SignedIn> {
         await db.transaction().execute((trx) => changePreferences(trx, id, () => patch)),
       );
     })
-    .delete('/account', rider, async (c) => {
-      await deleteAccount(services, c.var.rider.user.id);
+    .delete('/account', async (c) => {
+      const { userId } = checked(accountDeletionQuerySchema, c.req.query());
+      try {
+        const { id } = (await riderOfCall(services, c)).user;
+        if (userId && userId !== id) throw new ApiError('not_found', 'That is not your account.');
+        await deleteAccount(services, id);
+      } catch (error) {
+        if (!userId || !(await isDeleted(db, userId))) throw error;
+      }
       return c.body(null, 204);
     });
 }

@@ -1,4 +1,5 @@
 import { dropDeletedPages } from '../database/open-database';
+import type { Database } from '../database/schema';
 import { removeConnections } from '../platforms/connections';
 import { revokeSoon } from '../platforms/revocations';
 import type { Services } from '../services';
@@ -11,6 +12,10 @@ export async function deleteAccount(services: Services, userId: string): Promise
     // Every table that holds something of a user's cascades from this row.
     await trx.deleteFrom('users').where('id', '=', userId).execute();
   });
-  await revokeSoon(services);
   await dropDeletedPages(services.db);
+  await revokeSoon(services);
+}
+
+export async function isDeleted(db: Database, userId: string): Promise<boolean> {
+  return !(await db.selectFrom('users').select('id').where('id', '=', userId).executeTakeFirst());
 }

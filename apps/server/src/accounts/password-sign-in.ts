@@ -1,40 +1,54 @@
-import type { Credentials, Device } from '@cwg/contracts';
-import { hash, verify } from '@node-rs/argon2';
+import type { SignInRequest, SignInResponse } from '@cwg/contracts';
 import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
-import { createUser } from './users';
+import { isKnownDevice } from './known-devices';
+import { hashPassword, isRightPassword, limitsOnKnownDevice, limitsOnNewDevice } from './passwords';
+import { openSession } from './sessions';
+import { createUser, lockUser } from './users';
 
-/** The id of the user that these credentials open. An unknown address creates the user. */
-export async function userForPassword(
+function wrongPassword(): ApiError {
+  return new ApiError('wrong_password', 'That password does not match this e-mail address.');
+}
+
+async function signUp(
   services: Services,
-  request: Credentials & Device,
+  request: SignInRequest,
   address: string,
-): Promise<string> {
+): Promise<SignInResponse> {
   const { db, limits, now } = services;
-  const { email, units } = request;
-  // Keyboards differ in how they compose accented letters.
-  const password = request.password.normalize('NFKC');
+  const { email, password, units, create = true } = request;
+  if (!create) {
+    await limits.countAll(['unknownEmail', `${address} ${email}`], ['signIn', address]);
+    throw new ApiError('not_found', 'No account has this e-mail address.');
+  }
+  await limits.countAll(['signUp', address], ['signIn', address]);
+  const login = { email, passwordHash: await hashPassword(password) };
+  const id = await createUser(db, { login, units }, now());
+  return id ? openSession(services, id, request) : signInWithPassword(services, request, address);
+}
+
+export async function signInWithPassword(
+  services: Services,
+  request: SignInRequest,
+  address: string,
+): Promise<SignInResponse> {
+  const { db, limits } = services;
+  const { email, password, deviceId } = request;
   const user = await db
     .selectFrom('users')
     .select(['id', 'password_hash'])
     .where('email', '=', email)
     .executeTakeFirst();
+  if (!user) return signUp(services, request, address);
 
-  if (!user) {
-    await limits.count('signUp', address);
-    const login = { email, passwordHash: await hash(password) };
-    const id = await createUser(db, { login, units }, now());
-    return id ?? userForPassword(services, request, address);
+  const guessLimits = (await isKnownDevice(db, user.id, deviceId))
+    ? limitsOnKnownDevice(user.id, deviceId)
+    : limitsOnNewDevice(user.id, address);
+  if (!(await isRightPassword(limits, guessLimits, user.password_hash!, password))) {
+    throw wrongPassword();
   }
-
-  // Counted before the check, so that guesses sent all at once are throttled too.
-  const guesser = `${address} ${email}`;
-  await limits.count('passwordGuess', guesser);
-  await limits.count('accountGuess', email);
-  if (!(await verify(user.password_hash!, password))) {
-    throw new ApiError('wrong_password', 'That password does not match this e-mail address.');
-  }
-  await limits.forget('passwordGuess', guesser);
-  await limits.forget('accountGuess', email);
-  return user.id;
+  return openSession(services, user.id, request, async (trx) => {
+    // A password that was changed while it was being checked must open no session.
+    if ((await lockUser(trx, user.id)).password_hash !== user.password_hash) throw wrongPassword();
+  });
 }

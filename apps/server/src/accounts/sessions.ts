@@ -1,17 +1,24 @@
 import {
+  HOUR_MS,
   instantOf,
   type Device,
   type Preferences,
   type SignInResponse,
   type User,
 } from '@cwg/contracts';
-import type { MiddlewareHandler } from 'hono';
+import type { Context, MiddlewareHandler } from 'hono';
 import moment from 'moment-timezone';
 import { planOf } from '../billing/plan';
+import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';
 import { nextMonday, type DeviceWeek } from '../quota/quota';
 import type { Services } from '../services';
+import { rememberDevice } from './known-devices';
 import { hashToken, newToken } from './tokens';
+
+const UNUSED_LIFE_MS = 180 * 24 * HOUR_MS;
+/** A session's use is written down no more often than this, so that reads stay reads. */
+const USE_NOTED_EVERY_MS = HOUR_MS;
 
 /** The signed-in user on the device that the token is bound to. */
 export interface Rider extends DeviceWeek {
@@ -34,7 +41,18 @@ export function signedOut(): ApiError {
   return new ApiError('unauthorized', 'You are signed out. Sign in again.');
 }
 
-export async function riderFor({ db, now }: Services, tokenHash: string): Promise<Rider> {
+/** Never rejects: on a full disk, the call that it rides on must still be answered. */
+async function noteUse({ db, log, now }: Services, tokenHash: string): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ last_used_at: instantOf(now()) })
+    .where('token_hash', '=', tokenHash)
+    .execute()
+    .catch(({ message }: Error) => log.warn({ reason: message }, 'session not renewed'));
+}
+
+export async function riderFor(services: Services, tokenHash: string): Promise<Rider> {
+  const { db, now } = services;
   const row = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.user_id')
@@ -49,6 +67,7 @@ export async function riderFor({ db, now }: Services, tokenHash: string): Promis
       'period_end as proExpiresAt',
       'device_id as deviceId',
       'time_zone as timeZone',
+      'last_used_at as lastUsedAt',
       'week_ends_at as weekEndsAt',
       'forecasts_used as forecastsUsed',
       'trial_used as deviceTrialUsed',
@@ -56,6 +75,9 @@ export async function riderFor({ db, now }: Services, tokenHash: string): Promis
     .where('token_hash', '=', tokenHash)
     .executeTakeFirst();
   if (!row) throw signedOut();
+  const unusedMs = now() - Date.parse(row.lastUsedAt);
+  if (unusedMs >= UNUSED_LIFE_MS) throw signedOut();
+  if (unusedMs >= USE_NOTED_EVERY_MS) await noteUse(services, tokenHash);
 
   const { id, email, createdAt, deviceId, timeZone, weekEndsAt, forecastsUsed } = row;
   return {
@@ -69,37 +91,54 @@ export async function riderFor({ db, now }: Services, tokenHash: string): Promis
   };
 }
 
+export function riderOfCall(services: Services, c: Context): Promise<Rider> {
+  const token = /^Bearer (\S+)$/i.exec(c.req.header('authorization') ?? '')?.[1] ?? '';
+  return riderFor(services, hashToken(token));
+}
+
 export function signedIn(services: Services): MiddlewareHandler<SignedIn> {
   return async (c, next) => {
-    const token = /^Bearer (\S+)$/i.exec(c.req.header('authorization') ?? '')?.[1] ?? '';
-    c.set('rider', await riderFor(services, hashToken(token)));
+    c.set('rider', await riderOfCall(services, c));
     await next();
   };
 }
 
+/** `admit` runs first in the same transaction, and may refuse by throwing. */
 export async function openSession(
   services: Services,
   userId: string,
   { deviceId, timeZone }: Device,
+  admit?: (trx: Database) => Promise<void>,
 ): Promise<SignInResponse> {
-  const { db, now } = services;
-  const week_ends_at = nextMonday(now(), timeZone);
-  await db
-    .insertInto('devices')
-    .values({ id: deviceId, week_ends_at, forecasts_used: 0, trial_used: 0 })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-
+  const now = services.now();
   const token = newToken();
-  await db
-    .insertInto('sessions')
-    .values({
-      token_hash: hashToken(token),
-      user_id: userId,
-      device_id: deviceId,
-      time_zone: timeZone,
-      created_at: instantOf(now()),
-    })
-    .execute();
+  await services.db.transaction().execute(async (trx) => {
+    await admit?.(trx);
+    const week_ends_at = nextMonday(now, timeZone);
+    await trx
+      .insertInto('devices')
+      .values({ id: deviceId, week_ends_at, forecasts_used: 0, trial_used: 0 })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await trx
+      .insertInto('sessions')
+      .values({
+        token_hash: hashToken(token),
+        user_id: userId,
+        device_id: deviceId,
+        time_zone: timeZone,
+        created_at: instantOf(now),
+        last_used_at: instantOf(now),
+      })
+      .execute();
+    await rememberDevice(trx, userId, deviceId, now);
+  });
   return { token, user: (await riderFor(services, hashToken(token))).user };
+}
+
+export async function dropEndedSessions({ db, now }: Services): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('last_used_at', '<=', instantOf(now() - UNUSED_LIFE_MS))
+    .execute();
 }

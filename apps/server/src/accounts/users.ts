@@ -36,11 +36,11 @@ export async function createUser(
 export function lockUser(
   trx: Database,
   userId: string,
-): Promise<Pick<Tables['users'], 'email' | 'preferences'>> {
+): Promise<Pick<Tables['users'], 'email' | 'password_hash' | 'preferences' | 'trial_started_at'>> {
   return trx
     .updateTable('users')
     .where('id', '=', userId)
     .set((row) => ({ preferences: row.ref('preferences') }))
-    .returning(['email', 'preferences'])
+    .returning(['email', 'password_hash', 'preferences', 'trial_started_at'])
     .executeTakeFirstOrThrow(signedOut);
 }

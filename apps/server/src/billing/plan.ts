@@ -13,10 +13,14 @@ type Plan = Pick<
   'plan' | 'trialEligible' | 'trialStartedAt' | 'trialEndsAt' | 'proExpiresAt'
 >;
 
+export function trialEnd(startedAt: string): number {
+  return Date.parse(startedAt) + TRIAL_MS;
+}
+
 /** Worked out from dates on every call, so that nothing has to run when a period ends. */
 export function planOf(record: PlanRecord, now: number): Plan {
   const { trialStartedAt, proExpiresAt } = record;
-  const trialEndsAt = trialStartedAt && instantOf(Date.parse(trialStartedAt) + TRIAL_MS);
+  const trialEndsAt = trialStartedAt && instantOf(trialEnd(trialStartedAt));
   const runs = (end: string | null): boolean => end !== null && now < Date.parse(end);
   const plan = runs(proExpiresAt) ? 'pro' : runs(trialEndsAt) ? 'trial' : 'free';
   const trialEligible = plan === 'free' && !trialStartedAt && !record.deviceTrialUsed;

@@ -14,9 +14,9 @@ function onPostgres(url: string, log: Logger): Database {
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 }
 
-function onSqlite(dataDir: string): Database {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(join(dataDir, 'cycling-weather-gear.sqlite'));
+function onSqlite(dataDir: string, fileMustExist: boolean): Database {
+  if (!fileMustExist) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const database = new Sqlite(join(dataDir, 'cycling-weather-gear.sqlite'), { fileMustExist });
   database.pragma('journal_mode = WAL');
   // What has been acknowledged is on the disk, and so survives a power cut too.
   database.pragma('synchronous = FULL');
@@ -42,11 +42,15 @@ async function migrate(db: Database): Promise<void> {
   await sql`commit`.execute(db);
 }
 
-export async function openDatabase(settings: Settings, log: Logger): Promise<Database> {
+export async function openDatabase(
+  settings: Settings,
+  log: Logger,
+  { mustExist = false } = {},
+): Promise<Database> {
   const { DATABASE_URL, DATA_DIR } = settings;
   let db: Database | undefined;
   try {
-    db = DATABASE_URL ? onPostgres(DATABASE_URL, log) : onSqlite(DATA_DIR);
+    db = DATABASE_URL ? onPostgres(DATABASE_URL, log) : onSqlite(DATA_DIR, mustExist);
     await migrate(db);
     return db;
   } catch (error) {

@@ -7,10 +7,14 @@ import { ApiError } from './api-error';
 const HOUR_S = 3600;
 
 export const LIMITS = {
-  /** By e-mail and network address, so that a stranger's guesses do not lock the owner out. */
+  /** By account and network address, on a device that the account has not used. */
   passwordGuess: { points: 10, duration: HOUR_S / 4, what: 'wrong passwords', inDemo: true },
-  /** By e-mail alone, against guesses from many addresses. */
+  /** By account alone, against guesses from many addresses. */
   accountGuess: { points: 100, duration: HOUR_S, what: 'wrong passwords', inDemo: true },
+  /** By account and a device that it has used, in place of the two above. */
+  deviceGuess: { points: 10, duration: HOUR_S / 4, what: 'wrong passwords', inDemo: true },
+  /** By e-mail and network address, so that one client's retries leave its neighbours' sign-ins. */
+  unknownEmail: { points: 60, duration: HOUR_S, what: 'tries with this address', inDemo: false },
   signIn: { points: 3000, duration: HOUR_S, what: 'sign-ins', inDemo: false },
   signUp: { points: 300, duration: HOUR_S, what: 'new accounts', inDemo: false },
   import: { points: 600, duration: HOUR_S, what: 'imports', inDemo: false },
@@ -20,6 +24,9 @@ export const LIMITS = {
   sync: { points: 60, duration: HOUR_S, what: 'syncs', inDemo: false },
 };
 type LimitName = keyof typeof LIMITS;
+
+/** A limit, and who or what is counted against it. */
+export type Tally = [name: LimitName, key: string];
 
 export class RateLimits {
   private readonly limiters = new Map<string, RateLimiterMemory>();
@@ -37,10 +44,25 @@ export class RateLimits {
       await this.limiters.get(name)?.consume(key);
     } catch (refusal) {
       if (!(refusal instanceof RateLimiterRes)) throw refusal;
+      await this.uncount(name, key);
       const seconds = Math.ceil(refusal.msBeforeNext / 1000);
       const message = `Too many ${LIMITS[name].what}. Try again in ${Math.ceil(seconds / 60)} min.`;
       throw new ApiError('rate_limited', message, seconds);
     }
+  }
+
+  /** Counts a call against all of these or, when one refuses it, against none. */
+  async countAll(...tallies: Tally[]): Promise<void> {
+    for (const [index, tally] of tallies.entries()) {
+      await this.count(...tally).catch(async (refusal: unknown) => {
+        for (const counted of tallies.slice(0, index)) await this.uncount(...counted);
+        throw refusal;
+      });
+    }
+  }
+
+  async uncount(name: LimitName, key: string): Promise<void> {
+    await this.limiters.get(name)?.reward(key);
   }
 
   async forget(name: LimitName, key: string): Promise<void> {

@@ -24,6 +24,7 @@ export function clientFor(url, token = undefined) {
     call,
     get: (path) => call('GET', path),
     post: (path, body = undefined, headers = {}) => call('POST', path, body, headers),
+    put: (path, body) => call('PUT', path, body),
     patch: (path, body) => call('PATCH', path, body),
     delete: (path) => call('DELETE', path),
   };
