@@ -114,6 +114,12 @@ export const forecastPageSchema = z.object({
 });
 export type ForecastPage = z.infer<typeof forecastPageSchema>;
 
+/** All of a rider's forecasts, newest first, with only the fields that can change. */
+export const forecastIndexSchema = z.object({
+  forecasts: z.array(forecastSchema.pick({ id: true })),
+});
+export type ForecastIndex = z.infer<typeof forecastIndexSchema>;
+
 export const nextRideSchema = z.object({ forecast: forecastSchema.nullable() });
 
 export const patternSchema = z.object({

@@ -1,4 +1,4 @@
-import { instantOf, isStale, START_GRACE_MS } from '@cwg/contracts';
+import { instantOf, isStale, START_GRACE_MS, type ForecastIndex } from '@cwg/contracts';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Rider } from '../accounts/sessions';
 import type { Database, Tables } from '../database/schema';
@@ -108,6 +108,12 @@ export async function listForecasts(
   const { rows, nextCursor } = pageOf(await query.execute(), limit);
   const forecasts = rows.map((row) => asJson(row, now));
   return `{"forecasts":[${forecasts.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}
+
+/** Lets a device follow deletions and changes without fetching the forecasts again. */
+export async function forecastIndex(db: Database, userId: string): Promise<ForecastIndex> {
+  const rows = db.selectFrom('forecasts').select('id').where('user_id', '=', userId);
+  return { forecasts: await rows.orderBy('id', 'desc').execute() };
 }
 
 /** The latest forecast for the ride that starts soonest. */

@@ -1,5 +1,6 @@
 import { forecastRequestSchema, startTimeProblem } from '@cwg/contracts';
 import { Hono } from 'hono';
+import { etag } from 'hono/etag';
 import { z } from 'zod';
 import { signedIn, type SignedIn } from '../accounts/sessions';
 import { ApiError } from '../http/api-error';
@@ -10,6 +11,7 @@ import type { Services } from '../services';
 import {
   earlierAnswer,
   findForecast,
+  forecastIndex,
   listForecasts,
   nextRide,
   saveForecast,
@@ -47,6 +49,7 @@ export function forecastsApi(services: Services): Hono<SignedIn> {
       const page = checked(pageQuerySchema, c.req.query());
       return c.body(await listForecasts(db, c.var.rider.user.id, page, now()), 200, JSON_TEXT);
     })
+    .get('/index', etag(), async (c) => c.json(await forecastIndex(db, c.var.rider.user.id)))
     .get('/next', async (c) =>
       c.body(await nextRide(db, c.var.rider.user.id, now()), 200, JSON_TEXT),
     )
