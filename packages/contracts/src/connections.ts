@@ -33,6 +33,8 @@ const connectionSchema = z.object({
   progress: z.object({ done: z.number(), total: z.number().nullable() }).nullable(),
   /** What stopped the last sync, or what it left out, fit to show to a rider. */
   problem: z.string().nullable(),
+  /** Set when `problem` stopped the last sync. A paused one carries on by itself. */
+  unfinished: z.enum(['failed', 'paused']).nullable().default(null),
 });
 export type Connection = z.infer<typeof connectionSchema>;
 

@@ -1,10 +1,8 @@
-import { instantOf, type Authorization, type RedeemRequest } from '@cwg/contracts';
+import { instantOf, type Authorization } from '@cwg/contracts';
 import { hashToken, newToken } from '../accounts/tokens';
-import { ApiError } from '../http/api-error';
 import { WEB_BASE } from '../http/web-app';
 import type { Services } from '../services';
-import { authorizeUrl, exchangeCode, type Approval, type AthleteAccess } from './oauth';
-import { PlatformError } from './platform-error';
+import { authorizeUrl, type Approval } from './oauth';
 import { requirePlatform } from './platforms';
 
 const APP_LINK = 'cyclingweathergear://authorized';
@@ -50,7 +48,11 @@ async function recordAnswer(
 ): Promise<{ code: string } | { error: 'denied' | 'expired' | 'failed' }> {
   const { db, now, platforms } = services;
   if (error || !code) {
-    await db.deleteFrom('authorizations').where('state_hash', '=', hashToken(state)).execute();
+    await db
+      .deleteFrom('authorizations')
+      .where('state_hash', '=', hashToken(state))
+      .where('code_hash', 'is', null)
+      .execute();
     return { error: error === 'access_denied' ? 'denied' : 'failed' };
   }
   const approval: Approval = { code, scope, redirectUri: callbackUrl(services, visit) };
@@ -80,42 +82,6 @@ export async function returnLink(
   const outcome = new URLSearchParams(await recordAnswer(services, visit, query));
   const webLink = `${services.platforms.publicUrl()}${WEB_BASE}/authorized`;
   return `${visit.returnTo === 'app' ? APP_LINK : webLink}?${outcome}`;
-}
-
-function noLongerValid(): ApiError {
-  return new ApiError('invalid', 'That approval has expired or was begun elsewhere. Try again.');
-}
-
-/**
- * Tokens are asked for only here, once the code (which went to the browser that approved) meets
- * the verifier (which stayed in the app that began). A forwarded link so yields none.
- */
-export async function redeemAuthorization(
-  { db, log, now, platforms }: Services,
-  { code, verifier }: RedeemRequest,
-  userId: string | null,
-): Promise<AthleteAccess> {
-  const row = await db
-    .deleteFrom('authorizations')
-    .where('code_hash', '=', hashToken(code))
-    .where('expires_at', '>', instantOf(now()))
-    .returningAll()
-    .executeTakeFirstOrThrow(noLongerValid);
-  const approval = platforms.vault.open<Approval>(row.approval!);
-  if (!approval || row.verifier_hash !== hashToken(verifier) || row.user_id !== userId) {
-    throw noLongerValid();
-  }
-
-  const platform = requirePlatform(platforms, row.platform);
-  try {
-    return await exchangeCode(platform, approval, now);
-  } catch (error) {
-    if (!(error instanceof PlatformError)) throw error;
-    log.warn({ platform: row.platform, reason: error.message }, 'code exchange failed');
-    if (error.fault === 'unauthorized') throw noLongerValid();
-    const message = `${platform.adapter.name} did not finish connecting. Try again in a moment.`;
-    throw new ApiError('unavailable', message);
-  }
 }
 
 export async function dropExpiredAuthorizations({ db, now }: Services): Promise<void> {

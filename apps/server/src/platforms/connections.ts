@@ -1,103 +1,99 @@
-import { randomUUID } from 'node:crypto';
+import type { Expression, ExpressionBuilder, Selectable, SqlBool } from 'kysely';
 import { lockUser } from '../accounts/users';
 import { dropDeletedPages } from '../database/open-database';
 import type { Database, Tables } from '../database/schema';
-import { ApiError } from '../http/api-error';
 import type { Services } from '../services';
-import type { AthleteAccess } from './oauth';
-import { platformName } from './platforms';
-import { cancelRevocations, queueRevocation, revokeSoon } from './revocations';
+import type { Athlete } from './oauth';
+import { queueRevocation, revokeSoon } from './revocations';
 
-export type ConnectionRow = Tables['connections'];
+export type ConnectionRow = Selectable<Tables['connections']>;
 
-export class AthleteTaken extends ApiError {
-  constructor(platform: string) {
-    const name = platformName(platform);
-    super(
-      'conflict',
-      `That ${name} account belongs to another account here. Sign in with ${name} to open that one, and disconnect or delete it first.`,
-    );
-  }
+/** Clearing the lease stops a sync that is under way. */
+export const IDLE = {
+  refused: 0,
+  problem: null,
+  due_at: null,
+  resume_at: null,
+  lease_id: null,
+  lease_until: null,
+  revocation_reports: 0,
+};
+
+/** Whether a connection in this state holds tokens. */
+export function isLive(status: ConnectionRow['status'] | null): boolean {
+  return status === 'connected' || status === 'expired';
 }
 
-/** Removes one of a locked user's connections, or all, and queues the tokens to be revoked. */
+/** The routes that came from a connection's athlete, or may have: 0.1.0 kept some unmarked. */
+export function routesFrom({
+  user_id,
+  platform,
+  athlete_id,
+}: ConnectionRow): (eb: ExpressionBuilder<Tables, 'routes'>) => Expression<SqlBool> {
+  return (eb) =>
+    eb
+      .and({ user_id, platform })
+      .and(eb('athlete_id', '=', athlete_id).or('athlete_id', 'is', null));
+}
+
+/** Forgets a connection's tokens and rides. Its routes are left as kept ones. */
+export async function endConnection(
+  trx: Database,
+  { id, user_id }: ConnectionRow,
+  state: Pick<ConnectionRow, 'status' | 'problem'>,
+): Promise<void> {
+  const unsynced = { last_sync_at: null, history_read_at: null, history_pages: 0 };
+  await trx
+    .updateTable('connections')
+    .set({ ...IDLE, ...unsynced, ...state, tokens: null })
+    .where('id', '=', id)
+    .execute();
+  await trx.deleteFrom('activities').where('connection_id', '=', id).execute();
+  await trx
+    .updateTable('routes')
+    .set({ connection_id: null })
+    .where('user_id', '=', user_id)
+    .where('connection_id', '=', id)
+    .execute();
+}
+
+export async function deleteRoutesOf(trx: Database, connection: ConnectionRow): Promise<void> {
+  await trx.deleteFrom('routes').where(routesFrom(connection)).execute();
+  await trx.deleteFrom('route_versions').where('connection_id', '=', connection.id).execute();
+}
+
+/** Ends those of a locked user's connections that match, and queues their tokens to be revoked. */
+async function handBack(
+  services: Services,
+  trx: Database,
+  which: Pick<ConnectionRow, 'user_id'> & Partial<ConnectionRow>,
+): Promise<ConnectionRow[]> {
+  // Read by a write, so that no refresh can change the tokens afterwards.
+  const rows = await trx
+    .updateTable('connections')
+    .set(IDLE)
+    .where((eb) => eb.and(which))
+    .returningAll()
+    .execute();
+  for (const row of rows) {
+    const { platform, athlete_id: athleteId, tokens } = row;
+    if (tokens) await queueRevocation(services, trx, { platform, athleteId }, tokens);
+    await endConnection(trx, row, { status: 'disconnected', problem: null });
+  }
+  return rows;
+}
+
+/** Removes a locked user's connection to one athlete, or all their connections. */
 export async function removeConnections(
   services: Services,
   trx: Database,
   userId: string,
-  platform?: string,
-): Promise<ConnectionRow[]> {
-  const query = trx.deleteFrom('connections').where('user_id', '=', userId).returningAll();
-  const removed = await (platform ? query.where('platform', '=', platform) : query).execute();
-  for (const { id, platform, athlete_id: athleteId, tokens } of removed) {
-    if (tokens) await queueRevocation(services, trx, { platform, athleteId }, tokens);
-    await trx
-      .updateTable('routes')
-      .set({ connection_id: null })
-      .where('user_id', '=', userId)
-      .where('connection_id', '=', id)
-      .execute();
-  }
-  return removed;
-}
-
-/** Locks the user, and tells whether this platform is all that they could sign in with. */
-async function isOnlyWayIn(trx: Database, userId: string, platform: string): Promise<boolean> {
-  const { email } = await lockUser(trx, userId);
-  const other = await trx
-    .selectFrom('connections')
-    .select('id')
-    .where('user_id', '=', userId)
-    .where('platform', '!=', platform)
-    .executeTakeFirst();
-  return !email && !other;
-}
-
-/** Connects an athlete to a user, or renews their connection. Needs a transaction. */
-export async function linkAthlete(
-  services: Services,
-  trx: Database,
-  userId: string,
-  access: AthleteAccess,
+  athlete?: Athlete,
 ): Promise<void> {
-  const { platform, athleteId } = access;
-  const onlyWayIn = await isOnlyWayIn(trx, userId, platform);
-  const formerAthlete = await trx
-    .selectFrom('connections')
-    .select('id')
-    .where('user_id', '=', userId)
-    .where('platform', '=', platform)
-    .where('athlete_id', '!=', athleteId)
-    .executeTakeFirst();
-  if (formerAthlete && onlyWayIn) {
-    const message = `You sign in here with a different ${platformName(platform)} account. Connect that one.`;
-    throw new ApiError('conflict', message);
+  const only = athlete && { platform: athlete.platform, athlete_id: athlete.athleteId };
+  for (const { id } of await handBack(services, trx, { user_id: userId, ...only })) {
+    await trx.deleteFrom('connections').where('id', '=', id).execute();
   }
-  if (formerAthlete) await removeConnections(services, trx, userId, platform);
-
-  // Clearing the lease stops a sync that still runs under the former tokens and scope.
-  const renewal = {
-    status: 'connected',
-    tokens: services.platforms.vault.seal(access.tokens),
-    scope: access.scope,
-    problem: null,
-    due_at: null,
-    resume_at: null,
-    lease_id: null,
-    lease_until: null,
-  } as const;
-  await trx
-    .insertInto('connections')
-    .values({ ...renewal, id: randomUUID(), user_id: userId, platform, athlete_id: athleteId })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['platform', 'athlete_id'])
-        .doUpdateSet(renewal)
-        .where('connections.user_id', '=', userId),
-    )
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new AthleteTaken(platform));
-  await cancelRevocations(services, trx, access);
 }
 
 export async function disconnect(
@@ -107,21 +103,9 @@ export async function disconnect(
   routes: 'keep' | 'delete',
 ): Promise<void> {
   await services.db.transaction().execute(async (trx) => {
-    const onlyWayIn = await isOnlyWayIn(trx, userId, platform);
-    const [removed] = await removeConnections(services, trx, userId, platform);
-    if (removed && onlyWayIn) {
-      const signIn = { user_id: userId, platform, athlete_id: removed.athlete_id };
-      await trx
-        .insertInto('connections')
-        .values({ ...signIn, id: randomUUID(), status: 'revoked', scope: '' })
-        .execute();
-    }
-    if (routes === 'keep') return;
-    await trx
-      .deleteFrom('routes')
-      .where('user_id', '=', userId)
-      .where('platform', '=', platform)
-      .execute();
+    await lockUser(trx, userId);
+    const [connection] = await handBack(services, trx, { user_id: userId, platform });
+    if (connection && routes === 'delete') await deleteRoutesOf(trx, connection);
   });
   await revokeSoon(services);
   await dropDeletedPages(services.db);

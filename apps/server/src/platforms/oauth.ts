@@ -13,9 +13,12 @@ export interface Approval {
   scope: string;
 }
 
-export interface AthleteAccess {
+export interface Athlete {
   platform: string;
   athleteId: string;
+}
+
+export interface AthleteAccess extends Athlete {
   tokens: Tokens;
   scope: string;
 }

@@ -6,18 +6,28 @@ import type { Services } from '../services';
 import type { ConnectionRow } from './connections';
 import { listPlatforms } from './platforms';
 
-function toConnection(row: ConnectionRow, now: number): Connection {
-  const syncing = row.lease_until !== null && row.lease_until > instantOf(now);
+type Shown = Pick<Connection, 'status'>;
+
+function whyUnfinished(row: ConnectionRow): Connection['unfinished'] {
+  // Only a sync that ran to its end, or was refused, books the next.
+  if (!row.problem || (row.due_at && !row.refused)) return null;
+  return row.resume_at ? 'paused' : 'failed';
+}
+
+function toConnection(row: ConnectionRow & Shown, now: number): Connection {
+  const leased = row.lease_until !== null && row.lease_until > instantOf(now);
+  const { progress_done: done, progress_total: total } = row;
   return {
     id: row.id,
     userId: row.user_id,
     platform: row.platform,
     status: row.status,
-    refused: false,
+    refused: row.refused === 1,
     externalAthleteId: row.athlete_id,
     lastSyncAt: row.last_sync_at,
-    progress: syncing ? { done: row.progress_done ?? 0, total: row.progress_total } : null,
+    progress: leased && done !== null ? { done, total } : null,
     problem: row.problem,
+    unfinished: whyUnfinished(row),
   };
 }
 
@@ -38,7 +48,8 @@ export async function connectionsOf(services: Services, userId: string): Promise
     .selectFrom('connections')
     .selectAll()
     .where('user_id', '=', userId)
-    .where('status', '!=', 'revoked')
+    .where('status', '!=', 'disconnected')
+    .$narrowType<Shown>()
     .orderBy('platform')
     .execute();
   return {

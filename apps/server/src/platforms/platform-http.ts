@@ -10,6 +10,8 @@ interface CallOptions {
   timeoutMs: number;
   now(): number;
   stop?: AbortSignal;
+  /** Sees the headers of any reply, good or bad. */
+  onReply?(headers: Headers): void;
 }
 
 function toInit({ method, bearer, basic, accept, form, json }: PlatformRequest): RequestInit {
@@ -84,7 +86,7 @@ function toError(request: PlatformRequest, refusal: Refusal, now: number): Platf
 export async function callPlatform(
   adapter: PlatformAdapter,
   request: PlatformRequest,
-  { timeoutMs, now, stop }: CallOptions,
+  { timeoutMs, now, stop, onReply }: CallOptions,
 ): Promise<Uint8Array[]> {
   stop?.throwIfAborted();
   const call = new AbortController();
@@ -93,6 +95,7 @@ export async function callPlatform(
   stop?.addEventListener('abort', abort);
   try {
     const response = await fetch(request.url, { ...toInit(request), signal: call.signal });
+    onReply?.(response.headers);
     const chunks = await readBody(response);
     if (response.ok) return chunks;
     const refusal = { status: response.status, headers: response.headers, body: toJson(chunks) };

@@ -1,34 +1,29 @@
 import type { Units } from '@cwg/contracts';
 import { createUser } from '../accounts/users';
 import type { Services } from '../services';
-import { AthleteTaken, linkAthlete } from './connections';
+import { linkAthlete } from './link-athlete';
 import type { AthleteAccess } from './oauth';
+import { AthleteTaken, userOpenedBy } from './ways-in';
 
-/** The id of the user that this athlete opens. An unknown athlete creates the user. */
-export async function userForAthlete(
+/** Links an athlete to the account that they open. An unknown athlete creates the account. */
+export async function admitAthlete(
   services: Services,
   access: AthleteAccess,
   units: Units | undefined,
   address: string,
-): Promise<string> {
+): Promise<void> {
   const { db, limits, now } = services;
-  const known = await db
-    .selectFrom('connections')
-    .select('user_id')
-    .where('platform', '=', access.platform)
-    .where('athlete_id', '=', access.athleteId)
-    .executeTakeFirst();
+  const known = await userOpenedBy(db, access);
   if (!known) await limits.count('signUp', address);
 
   try {
-    return await db.transaction().execute(async (trx) => {
-      const userId = known?.user_id ?? (await createUser(trx, { login: null, units }, now()))!;
-      await linkAthlete(services, trx, userId, access);
-      return userId;
+    await db.transaction().execute(async (trx) => {
+      const userId = known ?? (await createUser(trx, { login: null, units }, now()))!;
+      await linkAthlete(services, trx, userId, access, 'sign-in');
     });
   } catch (error) {
     // The same athlete has just signed in on another device.
-    if (error instanceof AthleteTaken) return userForAthlete(services, access, units, address);
+    if (error instanceof AthleteTaken) return admitAthlete(services, access, units, address);
     throw error;
   }
 }

@@ -9,14 +9,17 @@ import { Hono, type Context } from 'hono';
 import { checkTimeZone, openSession, signedIn, type SignedIn } from '../accounts/sessions';
 import { checked, jsonBody } from '../http/input';
 import type { Services } from '../services';
-import { beginAuthorization, redeemAuthorization, returnLink, type Visit } from './authorization';
-import { disconnect, linkAthlete } from './connections';
-import type { AthleteAccess } from './oauth';
+import { beginAuthorization, returnLink, type Visit } from './authorization';
+import { disconnect } from './connections';
+import { linkAthlete } from './link-athlete';
 import { connectionsOf } from './overview';
-import { userForAthlete } from './platform-sign-in';
+import { admitAthlete } from './platform-sign-in';
 import { listPlatforms, platformName } from './platforms';
-import { discardTokens } from './revocations';
-import { syncRider } from './sync/start-syncs';
+import { noLongerValid, redeemAuthorization } from './redemption';
+import { syncableConnections, syncBriefly } from './sync/start-syncs';
+import { removeWayIn, userOpenedBy, waysInOf } from './ways-in';
+import { keepSubscribed } from './webhook/subscription';
+import { webhookApi } from './webhook/webhook-api';
 
 export function platformsApi(services: Services): Hono<SignedIn> {
   const { db, limits, platforms } = services;
@@ -27,13 +30,14 @@ export function platformsApi(services: Services): Hono<SignedIn> {
     await limits.count('authorize', userId ?? limits.addressOf(c));
     return c.json(await beginAuthorization(services, { platform, returnTo }, userId));
   };
-  const orDiscard = <Result>(access: AthleteAccess, link: Promise<Result>): Promise<Result> =>
-    link.catch(async (error: unknown) => {
-      await discardTokens(services, access, access.tokens);
-      throw error;
-    });
+  // A new link is due at once, and a repeated call finds nothing left to do.
+  const afterLinking = async (userId: string): Promise<void> => {
+    void platforms.background.run(() => keepSubscribed(services));
+    await syncBriefly(services, await syncableConnections(services, userId, true), true);
+  };
 
   return new Hono<SignedIn>()
+    .route('/', webhookApi(services))
     .get('/platforms', (c) => c.json(listPlatforms(platforms)))
     .get('/connections', rider, async (c) =>
       c.json(await connectionsOf(services, c.var.rider.user.id)),
@@ -48,32 +52,31 @@ export function platformsApi(services: Services): Hono<SignedIn> {
     .post('/connections/redeem', rider, async (c) => {
       const userId = c.var.rider.user.id;
       const request = await jsonBody(c, redeemRequestSchema);
-      const access = await redeemAuthorization(services, request, userId);
-      await orDiscard(
-        access,
-        db.transaction().execute((trx) => linkAthlete(services, trx, userId, access)),
+      await redeemAuthorization(services, request, { userId }, (access) =>
+        db.transaction().execute((trx) => linkAthlete(services, trx, userId, access, 'connect')),
       );
-      await syncRider(services, userId, { platform: access.platform });
+      await afterLinking(userId);
       return c.json(await connectionsOf(services, userId));
     })
     .post('/auth/platforms/redeem', async (c) => {
       const request = await jsonBody(c, platformSignInRequestSchema);
-      checkTimeZone(request.timeZone);
+      const { deviceId, timeZone, units } = request;
+      checkTimeZone(timeZone);
       const address = limits.addressOf(c);
-      await limits.count('signIn', address);
-      const access = await redeemAuthorization(services, request, null);
-      const userId = await orDiscard(
-        access,
-        userForAthlete(services, access, request.units, address),
+      const athlete = await redeemAuthorization(services, request, { deviceId }, (access) =>
+        admitAthlete(services, access, units, address),
       );
-      await syncRider(services, userId, { platform: access.platform });
+      const userId = await userOpenedBy(db, athlete);
+      if (!userId) throw noLongerValid();
+      await afterLinking(userId);
       return c.json(await openSession(services, userId, request));
     })
     .post('/sync', rider, async (c) => {
       const userId = c.var.rider.user.id;
       const { ifDue } = await jsonBody(c, syncRequestSchema);
-      await limits.count('sync', userId);
-      await syncRider(services, userId, { ifDue });
+      const connections = await syncableConnections(services, userId, ifDue);
+      if (!ifDue || connections.length > 0) await limits.count('sync', userId);
+      await syncBriefly(services, connections, ifDue);
       return c.json(await connectionsOf(services, userId));
     })
     .delete('/connections/:platform', rider, async (c) => {
@@ -84,5 +87,13 @@ export function platformsApi(services: Services): Hono<SignedIn> {
       const { routes } = checked(disconnectQuerySchema, c.req.query());
       await disconnect(services, userId, platform, routes);
       return c.json(await connectionsOf(services, userId));
+    })
+    .get('/account/ways-in', rider, async (c) =>
+      c.json(await waysInOf(services, db, c.var.rider.user.id)),
+    )
+    .delete('/account/ways-in/:platform/:athleteId', rider, async (c) => {
+      const userId = c.var.rider.user.id;
+      await removeWayIn(services, userId, c.req.param());
+      return c.json(await waysInOf(services, db, userId));
     });
 }

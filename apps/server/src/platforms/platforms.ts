@@ -12,6 +12,8 @@ export interface Platforms {
   configured: Map<string, Platform>;
   vault: Vault;
   background: Background;
+  /** When this server next looks at each platform's webhook subscription. */
+  subscribeAt: Map<string, number>;
   /** The origin at which browsers reach this server. */
   publicUrl(): string;
   close(): Promise<void>;
@@ -25,7 +27,14 @@ export function openPlatforms(
   const vault = openVault(settings);
   const configured = readPlatformSettings(environment);
   const background = new Background(log);
-  return { configured, vault, background, publicUrl, close: () => background.close() };
+  return {
+    configured,
+    vault,
+    background,
+    subscribeAt: new Map(),
+    publicUrl,
+    close: () => background.close(),
+  };
 }
 
 export function listPlatforms({ configured }: Platforms): PlatformList {

@@ -4,15 +4,13 @@ import type { Database, Tables } from '../database/schema';
 import type { Services } from '../services';
 import type { Tokens } from './adapters/adapter';
 import { waitBriefly } from './background';
-import { revokeTokens, type AthleteAccess } from './oauth';
+import { revokeTokens, type Athlete } from './oauth';
 import { isFault, PlatformError } from './platform-error';
 
 const RETRY_MS = { least: 60_000, most: 6 * HOUR_MS };
 /** Inside the 30 days by which nothing of a deleted account may be left. */
 const GIVE_UP_MS = 28 * 24 * HOUR_MS;
 const AT_ONCE = 50;
-
-type Athlete = Pick<AthleteAccess, 'platform' | 'athleteId'>;
 
 function markOf({ platforms }: Services, { platform, athleteId }: Athlete): string {
   return platforms.vault.mark(`${platform} ${athleteId}`);
@@ -61,7 +59,7 @@ export async function discardTokens(
     .select('id')
     .where('platform', '=', athlete.platform)
     .where('athlete_id', '=', athlete.athleteId)
-    .where('status', '=', 'connected')
+    .where('tokens', 'is not', null)
     .executeTakeFirst();
   if (live) return;
   await queueRevocation(services, services.db, athlete, services.platforms.vault.seal(tokens));

@@ -1,7 +1,9 @@
+import { needsReconnect } from '@cwg/contracts';
 import { describe, expect, test } from 'vitest';
 import { ADAPTERS } from '../../src/platforms/adapters';
-import { authorize } from './browser';
+import { authorize, connect } from './browser';
 import {
+  ATHLETE,
   CALLS,
   HOUR,
   MINUTE,
@@ -43,14 +45,14 @@ describe.each(ADAPTERS.map(({ id }) => id))('the %s adapter', (platform) => {
     expect(body.points).toEqual(loop.points.map(([lat, lon, eleM]) => ({ lat, lon, eleM })));
     expect(await world.rows('activities')).toContainEqual(
       expect.objectContaining({
-        started_at: '2026-09-05T06:30:00.000Z',
+        started_at: '2027-01-05T06:30:00.000Z',
         duration_min: 60,
         route_id: platform === 'intervals' ? id : null,
       }),
     );
   });
 
-  test('leaves out other sports and indoor rides, and does not fetch them twice', async () => {
+  test('leaves out other sports and indoor or virtual rides, and does not fetch them twice', async () => {
     const world = await platformWorld();
     const rider = await world.connected(platform, {
       routes: [route(1), route(2, { sport: 'running' })],
@@ -58,6 +60,7 @@ describe.each(ADAPTERS.map(({ id }) => id))('the %s adapter', (platform) => {
         ride(1),
         ride(2, { sport: 'running', distanceM: 9000 }),
         ride(3, { sport: 'indoor', distanceM: 40_000 }),
+        ride(4, { sport: 'virtual', distanceM: 45_000 }),
       ],
     });
     const fetched = world.count(CALLS.geometry);
@@ -123,6 +126,7 @@ describe.each(ADAPTERS.map(({ id }) => id))('the %s adapter', (platform) => {
       status: 'connected',
       lastSyncAt,
       problem: expect.stringContaining('Not everything'),
+      unfinished: 'failed',
     });
     expect(await routesOf(rider)).toHaveLength(5);
     expect(await world.rows('activities')).toHaveLength(3);
@@ -157,6 +161,28 @@ describe.each(ADAPTERS.map(({ id }) => id))('the %s adapter', (platform) => {
     expect(await routesOf(rider)).toHaveLength(3);
   });
 
+  test.each(['routeList', 'rideList'])('asks to reconnect after a 403 on the %s', async (list) => {
+    const world = await platformWorld();
+    const rider = await world.connected(platform, { rides: [ride(1)] });
+    expect(needsReconnect(await settled(rider))).toBe(false);
+    const lift = world.answer(CALLS[list], 403);
+    const refused = await sync(rider);
+    expect(refused).toMatchObject({
+      unfinished: 'failed',
+      problem: expect.stringContaining('Reconnect'),
+    });
+    expect(needsReconnect(refused)).toBe(true);
+    expect([(await routesOf(rider)).length, (await world.rows('activities')).length]).toEqual([
+      3, 1,
+    ]);
+
+    lift();
+    expect(await sync(rider, { ifDue: true })).toEqual(refused);
+    if (list === 'routeList') await connect(rider, platform, { athlete: ATHLETE });
+    else await sync(rider);
+    expect(await settled(rider)).toMatchObject({ refused: false, problem: null, unfinished: null });
+  });
+
   test('keeps what was done at a 429, waits, and then fetches only the rest', async () => {
     const world = await platformWorld();
     const lift = world.answer(CALLS.geometry, after(2, 429));
@@ -170,6 +196,7 @@ describe.each(ADAPTERS.map(({ id }) => id))('the %s adapter', (platform) => {
       status: 'connected',
       lastSyncAt: null,
       problem: expect.stringContaining('slow down'),
+      unfinished: 'paused',
     });
     expect(world.count(CALLS.geometry)).toBe(3);
 

@@ -9,10 +9,12 @@ import { startServer } from '../../src/start-server';
 import { clientFor, signIn } from '../support/client';
 import { scratchStore } from '../support/scratch-store';
 import { NOW } from '../support/test-server';
+import { weatherFixture } from '../support/weather-fixture';
 import { authorize, connect } from './browser';
 
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
 export const ATHLETE = '7';
 /** Never called: tests take the path of a callback to the server's real address. */
 const PUBLIC_URL = 'https://rides.example';
@@ -22,8 +24,9 @@ export const CALLS = {
   routeList: /\/routes(\.json)?(\?|$)|tour_planned/,
   rideList: /\/activities\?|trips\.json|tour_recorded/,
   geometry: /export_gpx|routes\/\d+\.json|coordinates|includePath/,
+  stravaRead: /api\/v3\/(athlete|routes)/,
   token: /oauth\/token/,
-  revoke: /revoke|refresh_tokens|disconnect-app/,
+  revoke: /oauth\/revoke|refresh_tokens|disconnect-app/,
 };
 
 export const route = (serial, changes = {}) => ({
@@ -36,7 +39,7 @@ export const ride = (serial, changes = {}) => ({
   routeSerial: null,
   sport: 'cycling',
   visibility: 'public',
-  startedAt: '2026-09-05T06:30:00Z',
+  startedAt: '2027-01-05T06:30:00Z',
   distanceM: 30_000,
   movingS: 3600,
   ...changes,
@@ -64,10 +67,12 @@ export async function sync(rider, request = undefined) {
 export async function platformWorld() {
   let time = Date.parse(NOW);
   const now = () => time;
+  let newest;
   const calls: string[] = [];
   const rules = new Set<{ pattern: RegExp; answer }>();
   const standIn = await startStandIn({
     now,
+    locate: async (url) => url.replace(PUBLIC_URL, (await newest).url),
     async intercept(c, dialect) {
       calls.push(c.req.url);
       const rule = [...rules].find(({ pattern }) => pattern.test(c.req.url));
@@ -77,18 +82,20 @@ export async function platformWorld() {
   });
 
   const store = await scratchStore();
-  const environment = { ...store.settings, ...standIn.settings, PUBLIC_URL };
+  const { WEATHER_FIXTURE } = weatherFixture(store.dir);
+  const environment = { ...store.settings, ...standIn.settings, PUBLIC_URL, WEATHER_FIXTURE };
   const logs: string[] = [];
   const log = pino({}, { write: (line) => logs.push(line) });
   const db = await openDatabase(readSettings(environment, false), log);
   const [servers, holds] = [[], []];
   const addServer = async (settings = {}, demo = false) => {
-    const started = await startServer({
+    newest = startServer({
       environment: { ...environment, ...settings },
       demo,
       log,
       now,
     });
+    const started = await newest;
     servers.push(started);
     return { ...clientFor(started.url), close: started.close };
   };
@@ -123,6 +130,12 @@ export async function platformWorld() {
     count: (pattern) => calls.filter((call) => pattern.test(call)).length,
     rows: (table) => db.selectFrom(table).selectAll().execute(),
     liveTokens: (platform) => standIn.states[platform].issuedTo(ATHLETE),
+    /** Withdraws access on Strava's own site, which then calls the webhook. */
+    revokeOnStrava: (id = ATHLETE) =>
+      fetch(`${standIn.url}/strava/settings/revoke`, {
+        method: 'POST',
+        body: new URLSearchParams({ athlete: id }),
+      }),
     signIn: () => signIn(server.url),
 
     /** Keeps the first matching call waiting until it is released. */
@@ -137,7 +150,7 @@ export async function platformWorld() {
 
     /** A new rider whose first sync has ended, of an athlete with these routes and rides. */
     async connected(platform, data = {}, choices = {}) {
-      Object.assign(athlete(platform), { routes: routes(3), rides: [] }, data);
+      Object.assign(athlete(platform, choices.athlete), { routes: routes(3), rides: [] }, data);
       const rider = await signIn(server.url);
       const { status } = await connect(rider, platform, { athlete: ATHLETE, ...choices });
       expect(status).toBe(200);

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { LIMITS } from '../../src/http/rate-limits';
 import { connect } from './browser';
 import {
   ATHLETE,
@@ -114,6 +115,7 @@ test('routes that are locked or no ride are left out, counted, and do not stop t
   const finished = {
     lastSyncAt: world.now(),
     problem: expect.stringContaining('2 routes were left out'),
+    unfinished: null,
   };
   expect(await settled(rider)).toMatchObject(finished);
   expect(await sync(rider)).toMatchObject(finished);
@@ -154,6 +156,21 @@ test('a sync is due 6 hours after the last', async () => {
   expect((await sync(rider, { ifDue: true })).lastSyncAt).toBe(world.now());
 });
 
+test('asking for a sync when none is due counts toward no limit, and a due one does', async () => {
+  const world = await platformWorld();
+  const rider = await world.connected('strava');
+  const reads = world.count(CALLS.stravaRead);
+  const ask = async (ifDue) => (await rider.post('/sync', { ifDue })).status;
+  for (let call = 0; call <= LIMITS.sync.points; call++) expect(await ask(true)).toBe(200);
+  expect(world.count(CALLS.stravaRead)).toBe(reads);
+
+  world.answer(CALLS.routeList, 429);
+  for (let call = 0; call < LIMITS.sync.points; call++) expect(await ask(false)).toBe(200);
+  expect([await ask(false), await ask(true)]).toEqual([429, 200]);
+  world.advance(HOUR);
+  expect(await ask(true)).toBe(429);
+});
+
 test('a first sync of 500 routes answers before it ends, and shows its progress', async () => {
   const world = await platformWorld();
   world.athlete('strava').routes = routes(500);
@@ -189,13 +206,18 @@ test("Strava's 401 for a missing scope does not expire the connection", async ()
   world.liveTokens('strava')[0].scopes = ['read'];
   expect(await sync(rider)).toMatchObject({
     status: 'connected',
+    refused: true,
     problem: expect.stringContaining('refused access'),
   });
 });
 
 test("Strava's daily limit pauses the sync until midnight UTC", async () => {
   const world = await platformWorld();
-  const headers = { 'X-ReadRateLimit-Limit': '100,1000', 'X-ReadRateLimit-Usage': '5,1001' };
+  const headers = {
+    'X-ReadRateLimit-Limit': '100,1000',
+    'X-ReadRateLimit-Usage': '5,1001',
+    Date: world.now(),
+  };
   world.answer(CALLS.routeList, () => Response.json({}, { status: 429, headers }));
   await world.connected('strava');
   expect(await world.rows('connections')).toMatchObject([

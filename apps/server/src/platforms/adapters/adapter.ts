@@ -68,13 +68,39 @@ export interface ListedRide {
   distanceM: number;
 }
 
+/** The part of a listing that is asked for. An adapter may give more. */
+export interface Span {
+  /** Epoch milliseconds: only rides that started later. Null for everything. */
+  since: number | null;
+  /** Pages that were read before a pause. */
+  skipPages: number;
+}
+
 export interface Listing<Item> {
-  pages(api: AthleteApi): AsyncIterable<unknown[]>;
+  pages(api: AthleteApi, span: Span): AsyncIterable<unknown[]>;
   /** False for what we do not import, whose other fields then do not matter. */
   wanted: Reader<boolean>;
   item: Reader<Item>;
   /** What the granted scopes allow. Left out where the platform has no narrower scope. */
   access?(scopes: string[]): 'all' | 'shared' | 'none';
+}
+
+/** What is left of limits on all our riders together, per quarter of an hour and per UTC day. */
+export interface Usage extends Record<'quarter' | 'day', { limit: number; left: number }> {
+  /** Epoch milliseconds, by the platform's clock. */
+  at: number;
+}
+
+/** How a platform tells us that an athlete has revoked our access. */
+export interface Webhook {
+  listRequest(client: Client): PlatformRequest;
+  subscriptions: Reader<{ id: string; url: string }[]>;
+  subscribeRequest(client: Client, url: string, token: string): PlatformRequest;
+  cancelRequest(client: Client, id: string): PlatformRequest;
+  /** The answer to the platform's check of a new subscription, if it carries our token. */
+  echo(query: Record<string, string>, token: string): object | undefined;
+  /** Fails on every other kind of event. */
+  revokedAthlete: Reader<string>;
 }
 
 /** All that differs from one platform to the next. */
@@ -96,4 +122,7 @@ export interface PlatformAdapter {
   rides: Listing<ListedRide>;
   /** Reads a refusal whose status alone would mislead. */
   diagnose?(refusal: Refusal, now: number): PlatformError | undefined;
+  /** Reads a reply's headers, where all our riders share one allowance. */
+  usage?(headers: Headers, now: number): Usage | undefined;
+  webhook?: Webhook;
 }

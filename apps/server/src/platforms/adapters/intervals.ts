@@ -1,4 +1,5 @@
 import type { Track } from '@cwg/advice';
+import { DAY_MS, instantOf } from '@cwg/contracts';
 import { z } from 'zod';
 import { isFault } from '../platform-error';
 import type { AthleteApi, ListedRide, ListedRoute, PlatformAdapter } from './adapter';
@@ -100,7 +101,11 @@ export const intervals: PlatformAdapter = {
     access,
   },
   rides: {
-    pages: (api) => onePage(api, `/athlete/0/activities?oldest=2000-01-01&fields=${RIDE_FIELDS}`),
+    pages(api, { since }) {
+      // A day earlier, since the date is the athlete's own.
+      const oldest = since === null ? '2000-01-01' : instantOf(since - DAY_MS).slice(0, 10);
+      return onePage(api, `/athlete/0/activities?oldest=${oldest}&fields=${RIDE_FIELDS}`);
+    },
     // Rides that came from Strava are stubs with no type.
     wanted: z
       .object({ type: sport, trainer: z.unknown() })

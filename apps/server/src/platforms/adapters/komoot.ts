@@ -9,6 +9,7 @@ import {
   latitude,
   longitude,
   name,
+  pagesSince,
   time,
   toTrack,
 } from './shapes';
@@ -31,7 +32,10 @@ const page = z
 
 function tours<Item>(type: 'tour_planned' | 'tour_recorded', item: Reader<Item>): Listing<Item> {
   return {
-    pages: (api) => followLinks(api, `/users/${api.athleteId}/tours/?type=${type}&limit=100`, page),
+    pages: (api, { since }) => {
+      const first = `/users/${api.athleteId}/tours/?type=${type}&limit=100`;
+      return pagesSince(followLinks(api, first, page), 'date', since);
+    },
     wanted: z
       .object({ type: z.string(), sport: z.string() })
       .transform((tour) => tour.type === type && CYCLING.test(tour.sport)),

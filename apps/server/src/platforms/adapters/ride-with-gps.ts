@@ -9,11 +9,13 @@ import {
   latitude,
   longitude,
   name,
+  pagesSince,
   time,
   toTrack,
 } from './shapes';
 
-const isCycling = (sport: string): boolean => /^(cycling|e_biking):/.test(sport);
+const isOutdoorCycling = (sport: string): boolean =>
+  /^(cycling|e_biking):(?!indoor$|virtual$)/.test(sport);
 
 const visibility = z.unknown().transform((level): Visibility => {
   if (level === 'friends_only') return 'followers';
@@ -38,7 +40,7 @@ const detail = z
     }),
   })
   .transform(({ route: { activity_types: sports, track_points: points } }) => {
-    if (sports?.length && !sports.some(isCycling)) return null;
+    if (sports?.length && !sports.some(isOutdoorCycling)) return null;
     return toTrack(
       points.flatMap(({ x, y, e }) =>
         typeof x === 'number' && typeof y === 'number' ? [[y, x, e]] : [],
@@ -65,7 +67,7 @@ const isOutdoorRide = z
   })
   .transform(
     (item) =>
-      isCycling(item.activity_type ?? '') &&
+      isOutdoorCycling(item.activity_type ?? '') &&
       Boolean(item.departed_at) &&
       !(item.stationary || item.is_stationary),
   );
@@ -101,5 +103,10 @@ export const rideWithGps: PlatformAdapter = {
     wanted: z.object({ archived: z.unknown() }).transform((item) => !item.archived),
     item: route,
   },
-  rides: { pages: (api) => pages(api, 'trips'), wanted: isOutdoorRide, item: ride },
+  rides: {
+    // A trip is changed no earlier than it starts, so none that started since is further on.
+    pages: (api, { since }) => pagesSince(pages(api, 'trips'), 'updated_at', since),
+    wanted: isOutdoorRide,
+    item: ride,
+  },
 };

@@ -37,3 +37,17 @@ export async function* followLinks(
     target = next;
   }
 }
+
+/** Stops a listing that runs from new to old by `field` at the first page to reach back to `since`. */
+export async function* pagesSince(
+  pages: AsyncIterable<unknown[]>,
+  field: string,
+  since: number | null,
+): AsyncIterable<unknown[]> {
+  const dated = z.object({ [field]: time });
+  for await (const page of pages) {
+    yield page;
+    const oldest = dated.safeParse(page.at(-1)).data?.[field];
+    if (since !== null && oldest !== undefined && oldest < since) return;
+  }
+}

@@ -1,10 +1,18 @@
-import { HOUR_MS } from '@cwg/contracts';
+import { DAY_MS } from '@cwg/contracts';
 import { z } from 'zod';
 import { PlatformError } from '../platform-error';
-import type { AthleteApi, ListedRide, ListedRoute, PlatformAdapter, Refusal } from './adapter';
+import type {
+  AthleteApi,
+  ListedRide,
+  ListedRoute,
+  PlatformAdapter,
+  Refusal,
+  Span,
+  Usage,
+} from './adapter';
 import { amount, id, name, time } from './shapes';
+import { stravaWebhook } from './strava-webhook';
 
-const DAY_MS = 24 * HOUR_MS;
 /** Ride, gravel, mountain bike and e-mountain bike. */
 const CYCLING_ROUTES = [1, 6, 7, 8];
 const OUTDOOR_RIDES = [
@@ -31,9 +39,14 @@ const visibility = z
   .transform((hidden) => (hidden === false ? ('public' as const) : ('private' as const)));
 
 /** A short page need not be the last, so only an empty one ends the list. */
-async function* numberedPages(api: AthleteApi, path: string): AsyncIterable<unknown[]> {
-  for (let page = 1; ; page++) {
-    const items = await api.json(`${path}?page=${page}&per_page=200`, z.array(identified));
+async function* numberedPages(
+  api: AthleteApi,
+  path: string,
+  { since, skipPages }: Span,
+): AsyncIterable<unknown[]> {
+  const after = since === null ? '' : `&after=${Math.floor(since / 1000)}`;
+  for (let page = skipPages + 1; ; page++) {
+    const items = await api.json(`${path}?page=${page}&per_page=200${after}`, z.array(identified));
     if (items.length === 0) return;
     yield items;
   }
@@ -63,9 +76,22 @@ const errorBody = z.object({
   errors: z.array(z.object({ resource: z.unknown(), code: z.unknown() })),
 });
 
-function dayIsSpent(headers: Headers, prefix: string): boolean {
-  const daily = (suffix: string): number => Number(headers.get(prefix + suffix)?.split(',')[1]);
-  return daily('-Usage') >= daily('-Limit');
+/** Reads and all calls have a limit each, so whichever has less left binds. */
+function usage(headers: Headers, now: number): Usage | undefined {
+  const pair = (name: string): number[] | undefined =>
+    /^(\d{1,9}), ?(\d{1,9})$/
+      .exec(headers.get(name) ?? '')
+      ?.slice(1)
+      .map(Number);
+  const counters = ['X-ReadRateLimit', 'X-RateLimit'].flatMap((prefix) => {
+    const [limits, used] = [pair(`${prefix}-Limit`), pair(`${prefix}-Usage`)];
+    return limits && used ? [limits.map((limit, at) => ({ limit, left: limit - used[at]! }))] : [];
+  });
+  const [quarter, day] = [0, 1].map(
+    (at) => counters.map((windows) => windows[at]!).sort((a, b) => a.left - b.left)[0],
+  );
+  // Were our clock a second ahead, the end of a spent day would pass for the start of the next.
+  return quarter && day && { quarter, day, at: Date.parse(headers.get('date') ?? '') || now };
 }
 
 function diagnose({ status, headers, body }: Refusal, now: number): PlatformError | undefined {
@@ -79,7 +105,7 @@ function diagnose({ status, headers, body }: Refusal, now: number): PlatformErro
   if (status === 400 && first?.code === 'invalid') {
     return new PlatformError('unauthorized', 'code or refresh token refused');
   }
-  if (status === 429 && ['X-RateLimit', 'X-ReadRateLimit'].some((h) => dayIsSpent(headers, h))) {
+  if (status === 429 && (usage(headers, now)?.day.left ?? 1) <= 0) {
     return new PlatformError('rate_limited', 'daily limit', now - (now % DAY_MS) + DAY_MS);
   }
   return undefined;
@@ -108,13 +134,13 @@ export const strava: PlatformAdapter = {
     form: { token: tokens.refresh ?? tokens.access },
   }),
   routes: {
-    pages: (api) => numberedPages(api, `/athletes/${api.athleteId}/routes`),
+    pages: (api, span) => numberedPages(api, `/athletes/${api.athleteId}/routes`, span),
     wanted: z.object({ type: z.number() }).transform(({ type }) => CYCLING_ROUTES.includes(type)),
     item: route,
     access: (scopes) => (scopes.includes('read_all') ? 'all' : 'shared'),
   },
   rides: {
-    pages: (api) => numberedPages(api, '/athlete/activities'),
+    pages: (api, span) => numberedPages(api, '/athlete/activities', span),
     wanted: z
       .object({ sport_type: z.string(), trainer: z.unknown() })
       .transform((item) => OUTDOOR_RIDES.includes(item.sport_type) && !item.trainer),
@@ -125,4 +151,6 @@ export const strava: PlatformAdapter = {
     },
   },
   diagnose,
+  usage,
+  webhook: stravaWebhook,
 };

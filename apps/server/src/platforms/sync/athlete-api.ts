@@ -1,14 +1,16 @@
 import type { Track } from '@cwg/advice';
+import { instantOf } from '@cwg/contracts';
 import { Readable } from 'node:stream';
 import { ApiError } from '../../http/api-error';
 import { readGpx } from '../../routes/gpx/read-gpx';
 import type { Services } from '../../services';
-import type { AthleteApi, Reader, Tokens } from '../adapters/adapter';
+import type { AthleteApi, PlatformRequest, Reader, Tokens, Usage } from '../adapters/adapter';
 import { refreshTokens } from '../oauth';
 import { isFault, PlatformError } from '../platform-error';
 import { callPlatform, parseReply } from '../platform-http';
 import type { Platform } from '../platform-settings';
 import { discardTokens } from '../revocations';
+import { endOf, recordUsage, spendRead } from './allowance';
 import { LeaseLost, type Lease } from './lease';
 
 export const CALL_TIMEOUT_MS = 20_000;
@@ -25,6 +27,7 @@ export class RefreshFailed extends Error {
 export class LeasedApi implements AthleteApi {
   readonly athleteId: string;
   private sealed: string;
+  private tally: { reads_day: string | null; reads: number };
 
   constructor(
     private readonly services: Services,
@@ -33,6 +36,7 @@ export class LeasedApi implements AthleteApi {
   ) {
     this.athleteId = lease.connection.athlete_id;
     this.sealed = lease.connection.tokens!;
+    this.tally = lease.connection;
   }
 
   async json<Value>(target: string, reader: Reader<Value>): Promise<Value> {
@@ -49,6 +53,12 @@ export class LeasedApi implements AthleteApi {
     }
   }
 
+  /** Throws RefreshFailed if the platform no longer lets us in. A refresh costs no read. */
+  async proveAccess(): Promise<void> {
+    const refreshToken = this.services.platforms.vault.open<Tokens>(this.sealed)?.refresh;
+    if (refreshToken) await this.refresh(refreshToken);
+  }
+
   private resolve(target: string): string {
     const { apiUrl } = this.platform.client;
     const url = target.startsWith('/') ? apiUrl + target : target;
@@ -56,15 +66,37 @@ export class LeasedApi implements AthleteApi {
     throw new PlatformError('failed', 'link to another origin');
   }
 
+  private async countRead(): Promise<void> {
+    const { db, now } = this.services;
+    const reads_day = instantOf(endOf('day', now()));
+    const reads = reads_day === this.tally.reads_day ? this.tally.reads + 1 : 1;
+    await spendRead(db, this.platform.adapter.id, reads, now());
+    this.tally = { reads_day, reads };
+  }
+
+  private async read(request: PlatformRequest): Promise<Uint8Array[]> {
+    const { db, now, platforms } = this.services;
+    const { adapter } = this.platform;
+    if (adapter.usage) await this.countRead();
+    await this.lease.renew({ reads_day: this.tally.reads_day, reads: this.tally.reads });
+    let usage: Usage | undefined;
+    try {
+      return await callPlatform(adapter, request, {
+        timeoutMs: CALL_TIMEOUT_MS,
+        now,
+        stop: platforms.background.stop,
+        onReply: (headers) => (usage = adapter.usage?.(headers, now())),
+      });
+    } finally {
+      if (usage) await recordUsage(db, adapter.id, usage);
+    }
+  }
+
   private async get(target: string, accept: string | undefined): Promise<Uint8Array[]> {
     const { now, platforms } = this.services;
     const url = this.resolve(target);
-    const call = async ({ access }: Tokens): Promise<Uint8Array[]> => {
-      await this.lease.renew();
-      const request = { method: 'GET', url, bearer: access, accept } as const;
-      const options = { timeoutMs: CALL_TIMEOUT_MS, now, stop: platforms.background.stop };
-      return callPlatform(this.platform.adapter, request, options);
-    };
+    const call = ({ access }: Tokens): Promise<Uint8Array[]> =>
+      this.read({ method: 'GET', url, bearer: access, accept });
 
     const tokens = platforms.vault.open<Tokens>(this.sealed);
     if (!tokens) throw new PlatformError('unauthorized', 'tokens sealed under another key');

@@ -1,6 +1,6 @@
 import { HOUR_MS, instantOf } from '@cwg/contracts';
 import type { Services } from '../../services';
-import { PlatformError } from '../platform-error';
+import { isFault, PlatformError } from '../platform-error';
 import type { Platform } from '../platform-settings';
 import { LeasedApi, RefreshFailed } from './athlete-api';
 import { LeaseLost, type ConnectionPatch, type Lease } from './lease';
@@ -27,7 +27,12 @@ function afterFailure(name: string, error: PlatformError, now: number): Connecti
         problem: `${name} asked us to slow down. The sync will carry on by itself later.`,
       };
     case 'forbidden':
-      return { problem: `${name} refused access. Connect it again and allow routes and rides.` };
+      // Still connected: a refusal can pass, or concern the rides alone.
+      return {
+        refused: 1,
+        due_at: instantOf(now + DUE_AFTER_MS),
+        problem: `${name} refused access. Reconnect it and allow routes and rides.`,
+      };
     case 'unreachable':
       return { problem: `${name} did not answer. Try again later.` };
     default:
@@ -47,6 +52,8 @@ async function sync(
   const api = new LeasedApi(services, platform, lease);
   const { leftOut, error: routesError } = await syncRoutes(services, routes, api, lease);
   const ridesError = await syncRides(services, rides, api, lease);
+  // These two say what to do next, which a mere failure does not.
+  if (isFault(ridesError, 'rate_limited', 'forbidden')) throw ridesError;
   if (routesError || ridesError) throw routesError ?? ridesError;
   return {
     last_sync_at: instantOf(services.now()),

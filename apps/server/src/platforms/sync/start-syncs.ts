@@ -2,37 +2,49 @@ import { instantOf } from '@cwg/contracts';
 import type { Services } from '../../services';
 import { waitBriefly } from '../background';
 import type { ConnectionRow } from '../connections';
-import { Lease } from './lease';
+import { Lease, maySync } from './lease';
 import { runSync } from './run-sync';
 
 const RESUMED_AT_ONCE = 20;
 
+type Candidate = Pick<ConnectionRow, 'id' | 'platform'>;
+
 async function startSyncs(
   services: Services,
-  connections: Pick<ConnectionRow, 'id' | 'platform'>[],
+  connections: Candidate[],
   ifDue: boolean,
 ): Promise<Promise<void>[]> {
   const { configured, background } = services.platforms;
   const started = [];
-  for (const connection of connections) {
-    const platform = configured.get(connection.platform);
-    const lease = platform && (await Lease.take(services, connection.id, ifDue));
-    if (lease) started.push(background.run(() => runSync(services, platform, lease)));
+  for (const { id, platform } of connections) {
+    const lease = await Lease.toSync(services, id, ifDue);
+    if (lease)
+      started.push(background.run(() => runSync(services, configured.get(platform)!, lease)));
   }
   return started;
 }
 
-/** Syncs a rider's connections side by side. Small syncs have ended by the time it returns. */
-export async function syncRider(
-  services: Services,
+/** A rider's connections on which a sync could start now. */
+export async function syncableConnections(
+  { db, now, platforms }: Services,
   userId: string,
-  { platform, ifDue = false }: { platform?: string; ifDue?: boolean },
-): Promise<void> {
-  const all = services.db
+  ifDue: boolean,
+): Promise<Candidate[]> {
+  const connections = await db
     .selectFrom('connections')
     .select(['id', 'platform'])
-    .where('user_id', '=', userId);
-  const connections = await (platform ? all.where('platform', '=', platform) : all).execute();
+    .where('user_id', '=', userId)
+    .where(maySync(now(), ifDue))
+    .execute();
+  return connections.filter(({ platform }) => platforms.configured.has(platform));
+}
+
+/** Syncs connections side by side. Small syncs have ended by the time it returns. */
+export async function syncBriefly(
+  services: Services,
+  connections: Candidate[],
+  ifDue: boolean,
+): Promise<void> {
   await waitBriefly(await startSyncs(services, connections, ifDue));
 }
 
@@ -40,13 +52,13 @@ export async function syncRider(
 export async function resumeSyncs(services: Services): Promise<void> {
   const platforms = [...services.platforms.configured.keys()];
   if (platforms.length === 0) return;
-  const now = instantOf(services.now());
+  const now = services.now();
   const paused = await services.db
     .selectFrom('connections')
     .select(['id', 'platform'])
     .where('platform', 'in', platforms)
-    .where('resume_at', '<=', now)
-    .where((eb) => eb('lease_until', 'is', null).or('lease_until', '<=', now))
+    .where('resume_at', '<=', instantOf(now))
+    .where(maySync(now, true))
     .orderBy('resume_at')
     .limit(RESUMED_AT_ONCE)
     .execute();

@@ -6,6 +6,7 @@ import { isFault, type PlatformError } from '../platform-error';
 import type { Lease } from './lease';
 import { readListing } from './listing';
 import {
+  adoptRoutes,
   forgetRoute,
   labelsDiffer,
   relabelRoute,
@@ -44,11 +45,13 @@ export async function syncRoutes(
   const { connection } = lease;
   const { items, error } = await readListing(listing, api, connection.scope);
   const outcome: RoutesOutcome = { leftOut: 0, error };
+  if (isFault(error, 'rate_limited')) throw error;
+  await lease.write((trx) => adoptRoutes(trx, connection, items));
   const stored = await storedRoutes(db, connection);
   const versions = await storedVersions(db, connection);
 
-  // Only routes with a version are this connection's: those kept from an earlier one stay.
-  for (const externalId of error ? [] : versions.keys()) {
+  const present = [...stored].filter(([, route]) => !route.deleted_at).map(([key]) => key);
+  for (const externalId of new Set(error ? [] : [...present, ...versions.keys()])) {
     if (items.has(externalId)) continue;
     const gone = stored.get(externalId);
     await lease.write((trx) => forgetRoute(trx, connection, externalId, gone, now()));

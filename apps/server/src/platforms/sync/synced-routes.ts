@@ -14,18 +14,42 @@ export interface StoredRoute extends Pick<
   dismissed: number;
 }
 
-/** The rider's routes from this platform by external id, with any kept at an earlier disconnect. */
+/** The rider's routes from this athlete by external id, with any kept at an earlier disconnect. */
 export async function storedRoutes(
   db: Database,
-  { user_id, platform }: ConnectionRow,
+  { user_id, platform, athlete_id }: ConnectionRow,
 ): Promise<Map<string, StoredRoute>> {
   const rows = await db
     .selectFrom('routes')
     .select(['id', 'external_id', 'name', 'visibility', 'deleted_at', 'dismissed'])
-    .where('user_id', '=', user_id)
-    .where('platform', '=', platform)
+    .where((eb) => eb.and({ user_id, platform, athlete_id }))
     .execute();
   return new Map(rows.map((row) => [row.external_id!, row]));
+}
+
+/**
+ * Some routes kept under 0.1.0 name no athlete. They are this one's if listed, or if they came in
+ * between two that are: an account has one athlete at a time, and ids sort by time.
+ */
+export async function adoptRoutes(
+  trx: Database,
+  { id: connection_id, user_id, platform, athlete_id }: ConnectionRow,
+  listed: Map<string, ListedRoute>,
+): Promise<void> {
+  const unmarked = await trx
+    .selectFrom('routes')
+    .select(['id', 'external_id'])
+    .where((eb) => eb.and({ user_id, platform, athlete_id: null }))
+    .orderBy('id')
+    .execute();
+  const theirs = unmarked.filter(({ external_id }) => listed.has(external_id!));
+  if (theirs.length === 0) return;
+  await trx
+    .updateTable('routes')
+    .set({ athlete_id, connection_id })
+    .where((eb) => eb.and({ user_id, platform, athlete_id: null }))
+    .where((eb) => eb.between('id', theirs[0]!.id, theirs.at(-1)!.id))
+    .execute();
 }
 
 export async function storedVersions(
@@ -55,7 +79,7 @@ export async function relabelRoute(trx: Database, id: string, route: ListedRoute
 
 export async function storeFetched(
   trx: Database,
-  { id: connection_id, user_id, platform }: ConnectionRow,
+  { id: connection_id, user_id, platform, athlete_id }: ConnectionRow,
   { externalId: external_id, name, visibility, version }: ListedRoute,
   fetched: Fetched,
   now: number,
@@ -67,18 +91,17 @@ export async function storeFetched(
     .onConflict((conflict) => conflict.columns(['connection_id', 'external_id']).doUpdateSet(seen))
     .execute();
 
+  const identity = { user_id, platform, athlete_id, external_id };
   // Read afresh and locked, since the rider may have deleted it while the sync ran.
   const stored = await trx
     .updateTable('routes')
     .set({ connection_id })
-    .where('user_id', '=', user_id)
-    .where('platform', '=', platform)
-    .where('external_id', '=', external_id)
+    .where((eb) => eb.and(identity))
     .returning(['id', 'dismissed'])
     .executeTakeFirst();
   if (stored?.dismissed) return;
   if (typeof fetched !== 'string') {
-    const origin = { user_id, platform, connection_id, external_id, name, visibility };
+    const origin = { ...identity, connection_id, name, visibility };
     await saveRoute(trx, { ...origin, source: 'platform' }, fetched, now, stored?.id);
   } else if (stored) await softDeleteRoute(trx, stored.id, now, 'platform');
 }
