@@ -1,21 +1,13 @@
-import { setImmediate } from 'node:timers/promises';
 import type { ByteSource } from './byte-source';
 import { DamagedGrib } from './errors';
 import type { GribField } from './scan-fields';
-import { createUnpacker } from './unpack';
-
-/** A few milliseconds of work, after which other callbacks get their turn. */
-const VALUES_PER_TURN = 131_072;
+import { unpack } from './unpack';
 
 /** One value per grid node, in the file's order and units. Missing values are NaN. */
 export async function decodeField(field: GribField, source: ByteSource): Promise<Float32Array> {
   const { grid, packing, bitmap, data } = field;
-  const unpack = createUnpacker(packing, await source.read(data.offset, data.length));
   const values = new Float32Array(grid.columns * grid.rows);
-  for (let from = 0; from < packing.valueCount; from += VALUES_PER_TURN) {
-    if (from > 0) await setImmediate();
-    unpack(values, from, Math.min(from + VALUES_PER_TURN, packing.valueCount));
-  }
+  unpack(packing, await source.read(data.offset, data.length), values);
   if (bitmap) {
     const present = await source.read(bitmap.offset, Math.ceil(values.length / 8));
     spreadOverBitmap(values, packing.valueCount, present);

@@ -2,27 +2,23 @@ import { BitReader } from './bit-reader';
 import { DamagedGrib } from './errors';
 import { MAX_BITS, valueStep, type Groups, type Packing } from './packing';
 
-/** Writes the next values of a field, from index `from` up to `to`. Missing values are NaN. */
-export type Unpacker = (values: Float32Array, from: number, to: number) => void;
-
-export function createUnpacker(packing: Packing, data: Uint8Array): Unpacker {
+/** Writes a field's packed values to the start of `values`. Missing values are NaN. */
+export function unpack(packing: Packing, data: Uint8Array, values: Float32Array): void {
+  const { groups, bits, valueCount } = packing;
   const lowest = packing.reference / 10 ** packing.decimalScale;
-  const { groups, bits } = packing;
-  if (groups ? groups.count === 0 : bits === 0) {
-    return (values, from, to) => void values.fill(lowest, from, to);
-  }
   const step = valueStep(packing);
   const reader = new BitReader(data);
-  if (groups) {
+  if (groups ? groups.count === 0 : bits === 0) {
+    values.fill(lowest, 0, valueCount);
+  } else if (groups) {
     const codes = new GroupedCodes(reader, packing, groups);
-    return (values, from, to) => {
-      for (let index = from; index < to; index++) values[index] = lowest + codes.next() * step;
-    };
+    for (let index = 0; index < valueCount; index++) values[index] = lowest + codes.next() * step;
+  } else {
+    reader.expect(valueCount * bits);
+    for (let index = 0; index < valueCount; index++) {
+      values[index] = lowest + reader.read(bits) * step;
+    }
   }
-  reader.expect(packing.valueCount * bits);
-  return (values, from, to) => {
-    for (let index = from; index < to; index++) values[index] = lowest + reader.read(bits) * step;
-  };
 }
 
 /** The codes of complex packing (5.2), with spatial differencing (5.3) undone. */

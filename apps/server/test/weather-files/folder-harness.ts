@@ -3,13 +3,16 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { HOUR_MS } from '@cwg/contracts';
 import { pino } from 'pino';
-import { onTestFinished } from 'vitest';
-import { openFolderWeather } from '../../src/weather/files/folder-weather';
+import { onTestFinished, vi } from 'vitest';
+import { Decoder } from '../../src/weather/files/decoding/decoder';
+import { FOLDER_DEFAULTS, openFolderWeather } from '../../src/weather/files/folder-weather';
+import { findRideWeather } from '../../src/weather/files/reading/ride-weather';
+import { whyUnavailable } from '../../src/weather/files/reading/why-unavailable';
 import { bucketStart, hoursFrom, writeRun } from './generated-run';
 
 export const ISSUED = Date.parse('2026-06-21T00:00:00Z');
 export const HOME = { lat: 47, lon: 8 };
-/** 45°N to 50°N and 5°E to 10°E: more than one tile each way. */
+/** 45°N to 50°N and 5°E to 10°E. */
 export const GRID = {
   columns: 21,
   rows: 21,
@@ -41,13 +44,43 @@ export function tempFolder() {
   return dir;
 }
 
-/** Hours count from `start`. The folder is not scanned again unless the options say so. */
-export async function openFolder(dir, { start = ISSUED, ...options } = {}) {
-  const logged = [];
-  const log = pino({}, { write: (line) => logged.push(JSON.parse(line)) });
-  const source = await openFolderWeather(dir, dir, log, { rescanMs: 3_600_000, ...options });
-  onTestFinished(() => source.close());
+export const eventually = (check) => vi.waitFor(check, { timeout: 30_000 });
 
+/** The source as the server opens it. It is not scanned on a timer unless the options say so. */
+export async function serveFolder(dir, { dataDir = tempFolder(), ...options } = {}) {
+  const logged = [];
+  const log = pino({ level: 'warn' }, { write: (line) => logged.push(JSON.parse(line)) });
+  const settings = { rescanMs: 3_600_000, patienceMs: 50_000, ...options };
+  const source = await openFolderWeather(dir, dataDir, log, settings);
+  onTestFinished(() => source.close());
+  return { source, dataDir, logged, ...asking(source) };
+}
+
+/**
+ * The same decoder and readers on the test's own thread, which saves compiling another for each
+ * test. `published` has the runs as they were at each step, and `scan` reads the folder again.
+ */
+export async function openFolder(dir, { dataDir = tempFolder(), ...limits } = {}) {
+  const byKey = new Map();
+  const published = [];
+  const faults = [];
+  const decoder = new Decoder({ ...FOLDER_DEFAULTS, ...limits, dir, dataDir }, (report) => {
+    if (report.kind === 'run') byKey.set(report.run.key, report.run);
+    if (report.kind === 'runs') published.push(report.keys.map((key) => byKey.get(key)));
+    if (report.kind === 'scanned') faults.splice(0, Infinity, ...report.faults);
+  });
+  await decoder.scan();
+  const source = {
+    async forRide(ride) {
+      const runs = published.at(-1);
+      return (await findRideWeather(runs, ride)) ?? Promise.reject(whyUnavailable(runs, ride));
+    },
+  };
+  return { source, dataDir, published, faults, scan: () => decoder.scan(), ...asking(source) };
+}
+
+/** Hours count from `start`. */
+export function asking(source, start = ISSUED) {
   const timeOf = (hour) => start + hour * HOUR_MS;
   /** A ride over some hours, and a way to ask for any hours at its first place. */
   async function ride(first, last, place = HOME, ...otherPlaces) {
@@ -67,7 +100,7 @@ export async function openFolder(dir, { start = ISSUED, ...options } = {}) {
   }
   const forecast = async (first, last, ...places) =>
     (await ride(first, last, ...places))(first, last);
-  return { source, logged, ride, forecast };
+  return { ride, forecast };
 }
 
 export const OLDER = at(-6);

@@ -10,11 +10,17 @@ import { tempFolder } from './folder-harness';
 
 const expected = readExpected();
 
+function folderWith(name) {
+  const dir = tempFolder();
+  symlinkSync(samplePath(name), join(dir, name));
+  return dir;
+}
+
 /** A rider whose 20 km route starts on one of the nodes that ecCodes gave values for. */
 async function riderAt(name, node) {
   const { referenceTime, nodes, values } = expected[name];
   const server = await testServer({
-    settings: { WEATHER_DIR: samplePath('') },
+    settings: { WEATHER_DIR: folderWith(name) },
     now: referenceTime,
   });
   const { lat, lon } = nodes[node];
@@ -79,11 +85,9 @@ describe.skipIf(!hasSamples).each(RIDES)('a ride inside %s', (name, node) => {
 });
 
 test.skipIf(!hasSamples)('a ride off the grid or past the last step spends no quota', async () => {
-  const dir = tempFolder();
   const [name] = RIDES[1];
-  symlinkSync(samplePath(name), join(dir, name));
   const server = await testServer({
-    settings: { WEATHER_DIR: dir },
+    settings: { WEATHER_DIR: folderWith(name) },
     now: expected[name].referenceTime,
   });
   const southbound = (lat, lon) =>

@@ -79,6 +79,35 @@ describe('in space', () => {
     expect((await forecast(1, 1, { lat: 0, lon: -180 })).each('tempC')).toEqual([18]);
   });
 
+  test('a ride of many places gets the weather of each, wherever it lies on a wide grid', async () => {
+    const grid = { columns: 150, rows: 76, firstLat: 90, firstLon: 0, latStep: -2.4, lonStep: 2.4 };
+    const east = (lon) => Math.abs(((lon + 360) % 360) - 180) / 12;
+    const temperature = (lat, lon, hour) => 273.15 + lat / 12 + east(lon) + hour;
+    const { source } = await openRun({ grid, hours: [0, 1, 2], temperature, humidity: 50 });
+    const place = fc.record({
+      lat: fc.double({ min: -90, max: 90, noNaN: true }),
+      lon: fc.double({ min: -180, max: 180, noNaN: true }),
+    });
+    await fc.assert(
+      fc.asyncProperty(fc.array(place, { minLength: 1, maxLength: 20 }), async (places) => {
+        const weather = await source.forRide({ places, from: at(1), to: at(1) });
+        for (const { lat, lon } of places) {
+          const { hours } = await weather.getHourlyPointForecast(lat, lon, at(1), at(1));
+          expect(hours[0].tempC).toBeCloseTo(lat / 12 + east(lon) + 1, 2);
+        }
+      }),
+      { seed: 2, numRuns: 100 },
+    );
+  });
+
+  test('values of more than 16 bits keep their range', async () => {
+    const { forecast } = await openRun({ hours: [0, 1], terrain: (lat) => (lat - 45) * 1700.01 });
+    for (const lat of [45, 47.25, 50]) {
+      const { elevationM } = await forecast(0, 0, { lat, lon: 8 });
+      expect(Math.abs(elevationM - (lat - 45) * 1700.01)).toBeLessThan(0.1);
+    }
+  });
+
   test('a missing node is never read as 0', async () => {
     const temperature = (lat, lon) => (lat === 47 && lon === 8 ? NaN : 283.15);
     const { forecast } = await openRun({ temperature, format: { bitmap: 'own' } });
@@ -215,7 +244,7 @@ describe('rain', () => {
     expect((await forecast(1, 5)).each('precipProbPct')).toEqual([0, 33.33, 33.33, 33.33, 0]);
   });
 
-  test('rain reaches 50 km at first and 100 km after a week, across tiles', async () => {
+  test('rain reaches 50 km at first and 100 km after a week', async () => {
     const north = (lat, lon, hour) => (lat >= 49.25 ? steadyRain(1)(lat, lon, hour) : 0);
     const { forecast } = await openRun({ hours: hoursFrom(0, 174, 6), rainBucket: north });
     const chance = async (hour, lat) =>
@@ -224,6 +253,14 @@ describe('rain', () => {
     expect(await chance(3, 48.75)).toBe(0);
     expect(await chance(168, 48.5)).toBeGreaterThan(0);
     expect(await chance(168, 48.25)).toBe(0);
+  });
+
+  test('the chance looks across the edge of a global grid', async () => {
+    const grid = { ...GRID, columns: 1440, rows: 5, firstLat: 46.5, firstLon: 0 };
+    const west = (lat, lon, hour) => (lon > 180 ? steadyRain(1)(lat, lon, hour) : 0);
+    const { forecast } = await openRun({ grid, hours: [0, 1, 2], rainBucket: west });
+    const { each } = await forecast(1, 1, { lat: 47, lon: 0 });
+    expect([each('precipMmH'), each('precipProbPct')]).toEqual([[0], [40]]);
   });
 });
 

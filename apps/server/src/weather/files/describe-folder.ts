@@ -1,82 +1,73 @@
 import { relative } from 'node:path';
 import type { Grid } from '@cwg/grib';
-import { Catalogue } from './catalogue';
-import { wrapsRound } from './grid-geometry';
-import { ALL_QUANTITIES, ESSENTIALS, QUANTITIES, type Quantity } from './quantities';
-import { forecastHours, formatUtc, timeOf, type Run } from './runs';
-import { buildTimeline, coverageOf } from './timeline';
-import { FileFailure, readValues } from './weather-file';
+import { listFiles } from './decoding/list-files';
+import { FileFailure, indexFile, readValues, type FileField } from './decoding/weather-file';
+import type { Slice } from './runs/fields';
+import { wrapsRound } from './runs/grid-geometry';
+import { ALL_QUANTITIES, ESSENTIALS, QUANTITIES, type Quantity } from './runs/quantities';
+import { createFallTest } from './runs/rain-windows';
+import { buildRun, formatUtc, groupByRun, isUsable, timeOf, type Run } from './runs/runs';
 
-/** What the folder covers, what is skipped and why: the text of the `weather` subcommand. */
+/**
+ * What the folder covers, what is skipped and why: the text of the `weather` subcommand. It decodes
+ * every field as the server does, and writes nothing.
+ */
 export async function describeWeatherFolder(dir: string): Promise<string> {
-  const catalogue = new Catalogue(dir);
-  await catalogue.scan();
-  const runs = await describeRuns(catalogue);
-  const problems = (isSkipped: boolean): string[] =>
-    [...catalogue.problems]
-      .filter(([, problem]) => problem.isSkipped === isSkipped)
-      .map(([path, { reason }]) => `${relative(dir, path) || dir}: ${reason}`)
-      .sort();
+  const { files, unreadable: skipped } = await listFiles(dir, Infinity);
+  const partial = new Map<string, string>();
+  const sound: Slice<FileField>[] = [];
+  for (const file of files) {
+    try {
+      const { slices, refusal } = await indexFile(file);
+      for (const field of slices.flatMap(({ fields }) => fields)) await readValues(field);
+      sound.push(...slices);
+      if (refusal) partial.set(file.path, refusal);
+    } catch (error) {
+      if (!(error instanceof FileFailure)) throw error;
+      skipped.set(file.path, error.message);
+    }
+  }
+
+  const runs: string[] = [];
+  let hasForecast = false;
+  for (const [origin, slices] of groupByRun(sound)) {
+    const run = await buildRun(origin, slices, createFallTest(readValues));
+    hasForecast ||= isUsable(run);
+    runs.push(
+      describeRun(
+        run,
+        slices.flatMap(({ fields }) => fields),
+      ),
+    );
+  }
+  const linesOf = (reasons: Map<string, string>): string[] =>
+    Array.from(reasons, ([path, reason]) => `${relative(dir, path) || dir}: ${reason}`).sort();
   const blocks = [
     `Weather folder ${dir}`,
-    catalogue.runs.some(forecastHours)
-      ? ''
-      : 'No forecast is possible: no run has temperature, wind and rain.',
+    hasForecast ? '' : 'No forecast is possible: no run has temperature, wind and rain.',
     ...runs,
-    block('Read only in part', problems(false)),
-    block('Skipped', problems(true)),
+    block('Read only in part', linesOf(partial)),
+    block('Skipped', linesOf(skipped)),
   ];
   return `${blocks.filter(Boolean).join('\n\n')}\n`;
 }
 
-/** Decodes every field, to find now the damage that the server would meet only on a ride. */
-async function describeRuns(catalogue: Catalogue): Promise<string[]> {
-  const texts = new Map<Run, string>();
-  const checked = new Set<string>();
-  const nextRun = (): Run | undefined => catalogue.runs.find((run) => !texts.has(run));
-  for (let run = nextRun(); run; run = nextRun()) {
-    try {
-      for (const file of run.files) {
-        const mark = `${run.key} ${file.stamp}`;
-        if (checked.has(mark)) continue;
-        for (const field of await catalogue.fieldsOf({ ...run, files: [file] })) {
-          await readValues(field);
-        }
-        checked.add(mark);
-      }
-      texts.set(run, await describeRun(run, catalogue));
-    } catch (error) {
-      if (!(error instanceof FileFailure)) throw error;
-      await catalogue.drop(error);
-    }
-  }
-  return catalogue.runs.map((run) => texts.get(run)!);
-}
-
-async function describeRun(run: Run, catalogue: Catalogue): Promise<string> {
-  const present = ALL_QUANTITIES.filter((quantity) => run.hours[quantity]);
-  const lacking = ESSENTIALS.filter((quantity) => !run.hours[quantity]);
+function describeRun(run: Run, fields: readonly FileField[]): string {
+  const present = new Set(fields.map(({ quantity }) => quantity));
+  const lacking = ESSENTIALS.filter((quantity) => !present.has(quantity));
   const lines = [
     `Area    ${describeArea(run.grid)}`,
-    `Fields  ${labels(present)}`,
+    `Fields  ${labels(ALL_QUANTITIES.filter((quantity) => present.has(quantity)))}`,
     ...(lacking.length > 0
       ? [`Gives no forecast: it lacks ${labels(lacking)}`]
-      : [...(await describeHours(run, catalogue)), ...describeShortcomings(run)]),
+      : [...describeHours(run), ...describeShortcomings(present)]),
   ];
-  const files = run.files.length === 1 ? '1 file' : `${run.files.length} files`;
-  return block(`Run ${formatUtc(run.issuedAt)} (${files})`, lines);
+  const { size } = new Set(fields.map(({ file }) => file));
+  return block(`Run ${formatUtc(run.issuedAt)} (${size} ${size === 1 ? 'file' : 'files'})`, lines);
 }
 
-async function describeHours(run: Run, catalogue: Catalogue): Promise<string[]> {
-  const timeline = await buildTimeline(await catalogue.fieldsOf(run));
-  const [first, last] = forecastHours(run) ?? [0, 0];
-  const stretches: [number, number][] = [];
-  for (let hour = first; hour < last; hour++) {
-    if (!coverageOf(timeline, hour, hour + 1)) continue;
-    const open = stretches.at(-1);
-    if (open?.[1] === hour) open[1] = hour + 1;
-    else stretches.push([hour, hour + 1]);
-  }
+function describeHours(run: Run): string[] {
+  const stretches = run.stretches.filter(([from, to]) => from < to);
   if (stretches.length === 0) return ['Gives no forecast: it has no two neighbouring steps'];
   return stretches.map(
     ([from, to]) =>
@@ -84,12 +75,13 @@ async function describeHours(run: Run, catalogue: Catalogue): Promise<string[]> 
   );
 }
 
-function describeShortcomings({ hours }: Run): string[] {
+function describeShortcomings(present: ReadonlySet<Quantity>): string[] {
+  const lacks = (quantity: Quantity): boolean => !present.has(quantity);
   return [
-    !hours.gust && 'No gusts: wind cautions go by the mean wind',
-    !hours.humidity && 'No humidity: it is shown as unknown',
-    !hours.cloud && !hours.meanCloud && 'No cloud: UV is estimated for a clear sky',
-    !hours.terrain && 'No terrain: the height correction needs another run that has it',
+    lacks('gust') && 'No gusts: wind cautions go by the mean wind',
+    lacks('humidity') && 'No humidity: it is shown as unknown',
+    lacks('cloud') && lacks('meanCloud') && 'No cloud: UV is estimated for a clear sky',
+    lacks('terrain') && 'No terrain: the height correction needs another run that has it',
   ].filter((line) => line !== false);
 }
 

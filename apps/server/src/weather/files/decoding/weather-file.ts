@@ -7,22 +7,23 @@ import {
   GribError,
   scanFields,
   UnsupportedGrib,
+  valueStep,
   type ByteSource,
   type GribField,
 } from '@cwg/grib';
+import type { Field, RunOrigin, Slice } from '../runs/fields';
+import { QUANTITIES, quantityOf } from '../runs/quantities';
 import { stampOf, unreadableReason, type FileVersion } from './list-files';
-import { QUANTITIES, quantityOf, type Quantity } from './quantities';
 
-export interface WeatherField {
+export interface FileField extends Field {
   file: FileVersion;
-  quantity: Quantity;
   grib: GribField;
 }
 
 export interface FileIndex {
-  fields: WeatherField[];
-  /** Why other fields of the file could not be read, each reason once. */
-  refusals: string[];
+  slices: Slice<FileField>[];
+  /** Why other fields of the file could not be read, each reason once. Empty if all could. */
+  refusal: string;
 }
 
 /** A file that is damaged, unreadable, or no longer the version that was indexed. */
@@ -37,7 +38,7 @@ export class FileFailure extends Error {
   }
 }
 
-export const MAX_FIELDS_PER_FILE = 20_000;
+const MAX_FIELDS_PER_FILE = 20_000;
 const MAX_REFUSALS = 5;
 const MAX_LEAD_HOURS = 1000;
 
@@ -66,10 +67,11 @@ const isOnForecastHours = ({ referenceTime, startHour, endHour }: GribField): bo
   startHour >= 0 &&
   endHour <= MAX_LEAD_HOURS;
 
-export function indexFile(file: FileVersion): Promise<FileIndex> {
-  return withFile(file, async (source) => {
-    const fields: WeatherField[] = [];
-    const refusals = new Set<string>();
+/** Reads the headers only. Throws a FileFailure, also for a file with nothing of use. */
+export async function indexFile(file: FileVersion): Promise<FileIndex> {
+  const fields: FileField[] = [];
+  const refusals = new Set<string>();
+  await withFile(file, async (source) => {
     for await (const grib of scanFields(source)) {
       if (grib instanceof UnsupportedGrib) {
         if (refusals.size < MAX_REFUSALS) refusals.add(grib.message);
@@ -78,16 +80,52 @@ export function indexFile(file: FileVersion): Promise<FileIndex> {
       const quantity = quantityOf(grib);
       const isEmptyWindow = grib.statistic !== 'instant' && grib.endHour <= grib.startHour;
       if (!quantity || isEmptyWindow || !isOnForecastHours(grib)) continue;
-      if (fields.push({ file, quantity, grib }) > MAX_FIELDS_PER_FILE) {
+      const { startHour, endHour, packing } = grib;
+      const isUnstated = grib.statistic === 'unstated';
+      const precision = packing.bits === 0 ? 0 : valueStep(packing);
+      fields.push({ file, grib, quantity, startHour, endHour, isUnstated, precision });
+      if (fields.length > MAX_FIELDS_PER_FILE) {
         throw new UnsupportedGrib(`a file of more than ${MAX_FIELDS_PER_FILE} weather fields`);
       }
     }
-    return { fields, refusals: [...refusals] };
   });
+  const refusal = [...refusals].join('; ');
+  if (fields.length === 0) {
+    throw new FileFailure(file, refusal || 'it holds none of the fields that are used', true);
+  }
+  return { slices: slicesOf(fields), refusal };
 }
 
+function originOf({ centre, referenceTime, grid }: GribField): RunOrigin {
+  const key = [centre, referenceTime, ...Object.values(grid)].join();
+  return { key, centre, issuedAt: referenceTime, grid };
+}
+
+/** Leaves out what says nothing new, such as GFS's run totals beside its buckets. */
+function slicesOf(fields: readonly FileField[]): Slice<FileField>[] {
+  const slices = new Map<string, Slice<FileField>>();
+  const runsWithTerrain = new Set<string>();
+  for (const field of fields) {
+    const origin = originOf(field.grib);
+    if (field.quantity === 'terrain') {
+      if (runsWithTerrain.has(origin.key)) continue;
+      runsWithTerrain.add(origin.key);
+    }
+    const key = `${origin.key} ${field.endHour}`;
+    const slice = slices.get(key) ?? { origin, fields: [] };
+    slices.set(key, slice);
+    const twin = slice.fields.findIndex((other) => subjectOf(other) === subjectOf(field));
+    if (twin < 0) slice.fields.push(field);
+    // The shorter window wins, and an instant is the shortest.
+    else if (field.startHour >= slice.fields[twin]!.startHour) slice.fields[twin] = field;
+  }
+  return [...slices.values()];
+}
+
+const subjectOf = ({ quantity }: Field): string => (quantity === 'meanCloud' ? 'cloud' : quantity);
+
 /** One value per node of the field's grid, NaN where it is missing. */
-export function readValues({ file, quantity, grib }: WeatherField): Promise<Float32Array> {
+export function readValues({ file, quantity, grib }: FileField): Promise<Float32Array> {
   return withFile(file, async (source) => {
     const values = await decodeField(grib, source);
     // GRIB has no checksum, so this is the only guard against damage inside the numbers.

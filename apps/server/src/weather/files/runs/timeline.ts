@@ -1,33 +1,45 @@
+import type { Field } from './fields';
 import { ESSENTIALS, type Quantity } from './quantities';
-import { rainWindows } from './rain-windows';
+import { rainWindows, type FallTest } from './rain-windows';
 import { instantSeries, rateSeries, type Series } from './series';
-import type { WeatherField } from './weather-file';
+
+/** First and last hour, counted from the start of the run. */
+export type HourRange = [first: number, last: number];
 
 /** How to make each hour of a run from its fields. */
-export interface Timeline extends Record<Exclude<Quantity, 'terrain'>, Series> {
+export interface Timeline<F extends Field = Field> extends Record<
+  Exclude<Quantity, 'terrain'>,
+  Series<F>
+> {
   /** The same at every hour, so one step that has it is enough. */
-  terrain: WeatherField | undefined;
+  terrain: F | undefined;
+  /** Where the last rain window ends. */
+  lastHour: number;
 }
 
-export async function buildTimeline(fields: readonly WeatherField[]): Promise<Timeline> {
-  const of = (quantity: Quantity): WeatherField[] =>
-    fields.filter((field) => field.quantity === quantity);
+export async function buildTimeline<F extends Field>(
+  fields: readonly F[],
+  falls: FallTest<F>,
+): Promise<Timeline<F>> {
+  const of = (quantity: Quantity): F[] => fields.filter((field) => field.quantity === quantity);
+  const rain = rateSeries(await rainWindows(of('rain'), falls));
   return {
     temperature: instantSeries(of('temperature')),
     windU: instantSeries(of('windU')),
     windV: instantSeries(of('windV')),
     gust: instantSeries(of('gust')),
-    rain: rateSeries(await rainWindows(of('rain'))),
+    rain,
     humidity: instantSeries(of('humidity')),
     cloud: instantSeries(of('cloud')),
     meanCloud: rateSeries(
       of('meanCloud').map((field) => {
-        const { startHour: start, endHour: end } = field.grib;
+        const { startHour: start, endHour: end } = field;
         return { field, start, end, toTotal: end - start };
       }),
     ),
     ozone: instantSeries(of('ozone')),
     terrain: of('terrain').at(-1),
+    lastHour: Math.max(...rain.keys()) + 1,
   };
 }
 
@@ -40,8 +52,7 @@ export type Coverage = (typeof COVERAGES)[number];
 
 /** Null unless every essential quantity is known from the first hour to the last. */
 export function coverageOf(timeline: Timeline, first: number, last: number): Coverage | null {
-  const { rain } = timeline;
-  const isEnding = !rain.has(last) && last === Math.max(...rain.keys()) + 1;
+  const isEnding = last === timeline.lastHour;
   let isDoubtful = false;
   for (const quantity of ESSENTIALS) {
     const lastOwn = quantity === 'rain' && isEnding ? last - 1 : last;
@@ -52,4 +63,15 @@ export function coverageOf(timeline: Timeline, first: number, last: number): Cov
     }
   }
   return isEnding ? 'ending' : isDoubtful ? 'doubtful' : 'full';
+}
+
+export function coveredStretches(timeline: Timeline): HourRange[] {
+  const stretches: HourRange[] = [];
+  for (let hour = 0; hour <= timeline.lastHour; hour++) {
+    if (!coverageOf(timeline, hour, hour)) continue;
+    const open = stretches.at(-1);
+    if (open?.[1] === hour - 1) open[1] = hour;
+    else stretches.push([hour, hour]);
+  }
+  return stretches;
 }

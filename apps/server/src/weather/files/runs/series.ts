@@ -1,27 +1,27 @@
+import type { Field } from './fields';
 import { stepsBetween, type Step } from './steps';
-import type { WeatherField } from './weather-file';
 
 /** A quantity at one hour, as a weighted sum of fields. */
-export interface Blend {
-  terms: { field: WeatherField; weight: number }[];
+export interface Blend<F> {
+  terms: { field: F; weight: number }[];
   isDoubtful: boolean;
 }
 
 /** By hour of the run. Hours in a hole are absent. */
-export type Series = ReadonlyMap<number, Blend>;
+export type Series<F> = ReadonlyMap<number, Blend<F>>;
 
 /** A field that, times `toTotal`, is the total between two hours of the run. */
-export interface Window {
-  field: WeatherField;
+export interface Window<F> {
+  field: F;
   start: number;
   end: number;
   toTotal: number;
 }
 
 /** Of two fields for the same hour, the later one in the list wins. */
-export function instantSeries(fields: readonly WeatherField[]): Series {
-  const byHour = new Map(fields.map((field) => [field.grib.endHour, field]));
-  const series = new Map<number, Blend>();
+export function instantSeries<F extends Field>(fields: readonly F[]): Series<F> {
+  const byHour = new Map(fields.map((field) => [field.endHour, field]));
+  const series = new Map<number, Blend<F>>();
   for (const [hour, field] of byHour) {
     series.set(hour, { terms: [{ field, weight: 1 }], isDoubtful: false });
   }
@@ -42,10 +42,10 @@ export function instantSeries(fields: readonly WeatherField[]): Series {
  * The rate at half past each hour. A step's mean rate holds for its middle, and the hours of a
  * longer step lean towards the step beside them.
  */
-export function rateSeries(windows: readonly Window[]): Series {
+export function rateSeries<F>(windows: readonly Window<F>[]): Series<F> {
   const steps = meanRates(windows);
   const middleOf = ({ start, end }: Step): number => (start + end) / 2;
-  const series = new Map<number, Blend>();
+  const series = new Map<number, Blend<F>>();
   for (const [index, step] of steps.entries()) {
     for (let hour = step.start; hour < step.end; hour++) {
       const offset = hour + 0.5 - middleOf(step);
@@ -61,15 +61,15 @@ export function rateSeries(windows: readonly Window[]): Series {
   return series;
 }
 
-const scaled = (terms: Blend['terms'], factor: number): Blend['terms'] =>
+const scaled = <F>(terms: Blend<F>['terms'], factor: number): Blend<F>['terms'] =>
   terms.map(({ field, weight }) => ({ field, weight: weight * factor }));
 
 /**
  * A step's total is a window of its own or the difference of two windows that share a start.
  * Windows overlap, so they are never added.
  */
-function meanRates(windows: readonly Window[]): (Step & Blend)[] {
-  const byEnd = new Map<number, Map<number, Window>>();
+function meanRates<F>(windows: readonly Window<F>[]): (Step & Blend<F>)[] {
+  const byEnd = new Map<number, Map<number, Window<F>>>();
   for (const window of windows) {
     byEnd.set(window.end, (byEnd.get(window.end) ?? new Map()).set(window.start, window));
   }
@@ -89,5 +89,5 @@ function meanRates(windows: readonly Window[]): (Step & Blend)[] {
 }
 
 /** A run's last step has no hour after it, so it holds the rate of the hour before. */
-export const rateAt = (series: Series, hour: number): Blend | undefined =>
+export const rateAt = <F>(series: Series<F>, hour: number): Blend<F> | undefined =>
   series.get(hour) ?? series.get(hour - 1);

@@ -1,6 +1,7 @@
 import type { Stats } from 'node:fs';
 import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
+import { STORE_FOLDER } from '../store/store-folder';
 
 /** One version of a file: any write, replacement or change of rights gives a new stamp. */
 export interface FileVersion {
@@ -21,8 +22,13 @@ export interface Listing {
 export const stampOf = (stats: Stats): string =>
   [stats.ino, stats.size, stats.mtimeMs, stats.ctimeMs].join();
 
-export const unreadableReason = (error: unknown): string =>
-  `cannot be read (${(error as NodeJS.ErrnoException).code ?? String(error)})`;
+export const byAge = (a: FileVersion, b: FileVersion): number =>
+  a.modifiedAt - b.modifiedAt || (a.path < b.path ? -1 : 1);
+
+export const codeOf = (error: unknown): string =>
+  (error as NodeJS.ErrnoException).code ?? String(error);
+
+export const unreadableReason = (error: unknown): string => `cannot be read (${codeOf(error)})`;
 
 /** Copying tools hide their unfinished files, and NOAA puts an .idx beside each file. */
 const isCompanion = (name: string): boolean => name.startsWith('.') || name.endsWith('.idx');
@@ -33,7 +39,7 @@ export async function listFiles(root: string, maxFiles: number): Promise<Listing
 
   function keepNewest(): void {
     const { files } = listing;
-    files.sort((a, b) => a.modifiedAt - b.modifiedAt || (a.path < b.path ? -1 : 1));
+    files.sort(byAge);
     listing.overLimit += files.splice(0, files.length - maxFiles).length;
   }
 
@@ -49,7 +55,8 @@ export async function listFiles(root: string, maxFiles: number): Promise<Listing
       if (!stats.isDirectory() || seenFolders.has(identity)) return;
       seenFolders.add(identity);
       for (const name of await readdir(path)) {
-        if (!isCompanion(name)) await visit(join(path, name));
+        // DATA_DIR may lie inside the folder.
+        if (!isCompanion(name) && name !== STORE_FOLDER) await visit(join(path, name));
       }
     } catch (error) {
       listing.unreadable.set(path, unreadableReason(error));
