@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { clientFor } from '../support/client';
-import { authorize, connect } from './browser';
+import { approve, authorize, connect } from './browser';
 import { ATHLETE, CALLS, DAY, MINUTE, platformWorld, routesOf, settled, until } from './harness';
 
 async function connecting(world) {
@@ -65,6 +65,16 @@ test('a connect that the platform did not finish can be tried again', async () =
   expect((await redeem()).status).toBe(503);
   lift();
   expect(await redeem()).toMatchObject(CONNECTED);
+});
+
+test('going back to the approval page and denying does not undo what a retry gets', async () => {
+  const rider = await (await platformWorld()).signIn();
+  const { url, verifier } = (await rider.post('/connections/strava/start')).body;
+  const link = (await rider.get(await approve(url))).headers.get('location');
+  const approval = { verifier, code: new URL(link).searchParams.get('code') };
+  await rider.post('/connections/redeem', approval);
+  await rider.get(await approve(url, { deny: true }));
+  expect(await rider.post('/connections/redeem', approval)).toMatchObject(CONNECTED);
 });
 
 test('a repeated connect that was refused gives the same reason', async () => {

@@ -168,6 +168,17 @@ test('the event that follows our own disconnect leaves kept routes, and a new co
   expect([await world.status(), (await routesOf(world.rider)).length]).toEqual(['connected', 3]);
 });
 
+test("another account's refused attempt to connect an athlete never looks like a revocation", async () => {
+  const world = await subscribedWorld();
+  const lift = world.answer(CALLS.routeList, 401);
+  expect((await sync(world.rider)).status).toBe('expired');
+  lift();
+  expect((await connect(await world.signIn(), 'strava', { athlete: ATHLETE })).status).toBe(409);
+  await world.server.post(world.path, EVENT);
+  await world.checked();
+  expect(await routesOf(world.rider)).toHaveLength(3);
+});
+
 test('other events, other athletes and other addresses cause no call', async () => {
   const world = await subscribedWorld();
   const { server, path } = world;
