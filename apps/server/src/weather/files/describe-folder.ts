@@ -1,7 +1,7 @@
 import { relative } from 'node:path';
 import type { Grid } from '@cwg/grib';
 import { listFiles } from './decoding/list-files';
-import { FileFailure, indexFile, readValues, type FileField } from './decoding/weather-file';
+import { FileFailure, indexFile, readField, type FileField } from './decoding/weather-file';
 import type { Slice } from './runs/fields';
 import { wrapsRound } from './runs/grid-geometry';
 import { ALL_QUANTITIES, ESSENTIALS, QUANTITIES, type Quantity } from './runs/quantities';
@@ -19,7 +19,7 @@ export async function describeWeatherFolder(dir: string): Promise<string> {
   for (const file of files) {
     try {
       const { slices, refusal } = await indexFile(file);
-      for (const field of slices.flatMap(({ fields }) => fields)) await readValues(field);
+      for (const field of slices.flatMap(({ fields }) => fields)) await readField(field);
       sound.push(...slices);
       if (refusal) partial.set(file.path, refusal);
     } catch (error) {
@@ -28,10 +28,11 @@ export async function describeWeatherFolder(dir: string): Promise<string> {
     }
   }
 
+  const falls = createFallTest<FileField>(async (field) => (await readField(field)).values);
   const runs: string[] = [];
   let hasForecast = false;
   for (const [origin, slices] of groupByRun(sound)) {
-    const run = await buildRun(origin, slices, createFallTest(readValues));
+    const run = await buildRun(origin, slices, falls);
     hasForecast ||= isUsable(run);
     runs.push(
       describeRun(

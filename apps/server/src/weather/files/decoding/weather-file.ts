@@ -20,6 +20,13 @@ export interface FileField extends Field {
   grib: GribField;
 }
 
+export interface DecodedField {
+  values: Float32Array;
+  /** Where every value is missing, the lowest is above the highest. */
+  lowest: number;
+  highest: number;
+}
+
 export interface FileIndex {
   slices: Slice<FileField>[];
   /** Why other fields of the file could not be read, each reason once. Empty if all could. */
@@ -125,21 +132,25 @@ function slicesOf(fields: readonly FileField[]): Slice<FileField>[] {
 const subjectOf = ({ quantity }: Field): string => (quantity === 'meanCloud' ? 'cloud' : quantity);
 
 /** One value per node of the field's grid, NaN where it is missing. */
-export function readValues({ file, quantity, grib }: FileField): Promise<Float32Array> {
+export function readField({ file, quantity, grib }: FileField): Promise<DecodedField> {
   return withFile(file, async (source) => {
-    const values = await decodeField(grib, source);
+    const decoded = withRange(await decodeField(grib, source));
     // GRIB has no checksum, so this is the only guard against damage inside the numbers.
     const { label, plausible } = QUANTITIES[quantity];
-    if (!allWithin(values, plausible[0], plausible[1])) {
+    if (decoded.lowest < plausible[0] || decoded.highest > plausible[1]) {
       throw new DamagedGrib(`it holds impossible values of ${label}`);
     }
-    return values;
+    return decoded;
   });
 }
 
-function allWithin(values: Float32Array, lowest: number, highest: number): boolean {
+function withRange(values: Float32Array): DecodedField {
+  let lowest = Infinity;
+  let highest = -Infinity;
   for (let node = 0; node < values.length; node++) {
-    if (values[node]! < lowest || values[node]! > highest) return false;
+    const value = values[node]!;
+    if (value < lowest) lowest = value;
+    if (value > highest) highest = value;
   }
-  return true;
+  return { values, lowest, highest };
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { open, rename, rm } from 'node:fs/promises';
 import { valueStep, type Grid } from '@cwg/grib';
-import { readValues, type FileField } from '../decoding/weather-file';
+import { readField, type DecodedField, type FileField } from '../decoding/weather-file';
 import type { Slice } from '../runs/fields';
 import { LENGTH_BYTES, MOST_STEPS, nodeOrder, STRIP_COLUMNS, type CodedField } from './layout';
 import { UNFINISHED } from './store-folder';
@@ -23,9 +23,9 @@ export async function writeStoredFile(
       const codes = new Uint16Array(grid.columns * grid.rows * fields.length);
       const coded: CodedField[] = [];
       for (const [lane, field] of fields.entries()) {
-        const values = await readValues(field);
-        coded.push(chooseScale(field, values));
-        encode(values, grid, coded[lane]!, codes.subarray(lane), fields.length);
+        const decoded = await readField(field);
+        coded.push(chooseScale(field, decoded));
+        encode(decoded.values, grid, coded[lane]!, codes.subarray(lane), fields.length);
       }
       await file.appendFile(new Uint8Array(codes.buffer));
       index.push({ origin, fields: coded });
@@ -43,14 +43,10 @@ export async function writeStoredFile(
 }
 
 /** The file's own steps, doubled until 16 bits hold them. Of GFS's fields only terrain needs that. */
-function chooseScale({ file, grib, ...field }: FileField, values: Float32Array): CodedField {
-  let lowest = Infinity;
-  let highest = -Infinity;
-  for (let node = 0; node < values.length; node++) {
-    const value = values[node]!;
-    if (value < lowest) lowest = value;
-    if (value > highest) highest = value;
-  }
+function chooseScale(
+  { file, grib, ...field }: FileField,
+  { lowest, highest }: DecodedField,
+): CodedField {
   if (lowest > highest) return { ...field, lowest: 0, step: 1 };
   let step = valueStep(grib.packing);
   while (highest - lowest > step * MOST_STEPS) step *= 2;
