@@ -19,7 +19,7 @@ Run 2026-06-21 00:00 UTC (12 files)
   Fields  temperature, wind u, wind v, rain, cloud
   Hours   0 to 2: 2026-06-21 00:00 UTC to 2026-06-21 02:00 UTC
   Hours   5 to 12: 2026-06-21 05:00 UTC to 2026-06-21 12:00 UTC
-  No gusts: wind cautions go by the mean wind
+  No gusts: they are shown as unknown
   No humidity: it is shown as unknown
   No terrain: the height correction needs another run that has it
 

@@ -79,7 +79,7 @@ function describeHours(run: Run): string[] {
 function describeShortcomings(present: ReadonlySet<Quantity>): string[] {
   const lacks = (quantity: Quantity): boolean => !present.has(quantity);
   return [
-    lacks('gust') && 'No gusts: wind cautions go by the mean wind',
+    lacks('gust') && 'No gusts: they are shown as unknown',
     lacks('humidity') && 'No humidity: it is shown as unknown',
     lacks('cloud') && lacks('meanCloud') && 'No cloud: UV is estimated for a clear sky',
     lacks('terrain') && 'No terrain: the height correction needs another run that has it',

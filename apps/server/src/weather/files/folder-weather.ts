@@ -14,7 +14,7 @@ export const FOLDER_DEFAULTS = {
   patienceMs: 8000,
   /** About five weeks of GFS at one file a step. */
   maxFiles: 20_000,
-  /** Three global runs: one arriving, one serving, and one for the hours before that. */
+  /** Room for three global runs: one arriving, one serving, and one for the hours before that. */
   maxBytes: 10e9,
   maxFields: 50_000,
 };

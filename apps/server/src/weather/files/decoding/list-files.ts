@@ -19,8 +19,11 @@ export interface Listing {
   overLimit: number;
 }
 
-export const stampOf = (stats: Stats): string =>
-  [stats.ino, stats.size, stats.mtimeMs, stats.ctimeMs].join();
+export const versionOf = (path: string, stats: Stats): FileVersion => ({
+  path,
+  stamp: [stats.ino, stats.size, stats.mtimeMs, stats.ctimeMs].join(),
+  modifiedAt: stats.mtimeMs,
+});
 
 export const byAge = (a: FileVersion, b: FileVersion): number =>
   a.modifiedAt - b.modifiedAt || (a.path < b.path ? -1 : 1);
@@ -47,7 +50,7 @@ export async function listFiles(root: string, maxFiles: number): Promise<Listing
     try {
       const stats = await stat(path);
       if (stats.isFile()) {
-        listing.files.push({ path, stamp: stampOf(stats), modifiedAt: stats.mtimeMs });
+        listing.files.push(versionOf(path, stats));
         if (listing.files.length >= 2 * maxFiles) keepNewest();
       }
       // Links are followed, so a folder can turn up inside itself.

@@ -13,7 +13,7 @@ import {
 } from '@cwg/grib';
 import type { Field, RunOrigin, Slice } from '../runs/fields';
 import { QUANTITIES, quantityOf } from '../runs/quantities';
-import { stampOf, unreadableReason, type FileVersion } from './list-files';
+import { unreadableReason, versionOf, type FileVersion } from './list-files';
 
 export interface FileField extends Field {
   file: FileVersion;
@@ -58,7 +58,7 @@ async function withFile<T>(
     try {
       const result = await read(fileSource(handle, (await handle.stat()).size));
       // Checked after reading, which also catches a copy over the file in the meantime.
-      if (stampOf(await handle.stat()) === file.stamp) return result;
+      if (versionOf(file.path, await handle.stat()).stamp === file.stamp) return result;
     } finally {
       await handle.close();
     }

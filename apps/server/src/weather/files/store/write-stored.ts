@@ -7,6 +7,12 @@ import { LENGTH_BYTES, MOST_STEPS, nodeOrder, STRIP_COLUMNS, type CodedField } f
 import { UNFINISHED } from './store-folder';
 
 /**
+ * Large blocks are flushed, or gigabytes would pile up ahead of the database's next commit. Nothing
+ * else has to be: what a power cut loses reads as a broken index or as missing values.
+ */
+const FLUSH_FROM_BYTES = 1e6;
+
+/**
  * Decodes a GRIB file into the store, where it appears whole or not at all. Throws a FileFailure
  * where the GRIB file is at fault.
  */
@@ -28,14 +34,13 @@ export async function writeStoredFile(
         encode(decoded.values, grid, coded[lane]!, codes.subarray(lane), fields.length);
       }
       await file.appendFile(new Uint8Array(codes.buffer));
+      if (codes.byteLength >= FLUSH_FROM_BYTES) await file.datasync();
       index.push({ origin, fields: coded });
     }
     const text = Buffer.from(JSON.stringify(index));
     const length = Buffer.alloc(LENGTH_BYTES);
     length.writeUInt32LE(text.length);
     await file.appendFile(Buffer.concat([text, length]));
-    // Also keeps gigabytes from piling up unwritten ahead of the database's next commit.
-    await file.datasync();
     await rename(unfinished, path);
   } finally {
     await file.close().finally(() => rm(unfinished, { force: true }));
