@@ -1,19 +1,25 @@
 import { ERROR_STATUS } from '@cwg/contracts';
 import { Hono, type Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
+import { compress } from 'hono/compress';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
 import { existsSync } from 'node:fs';
 import { accountsApi } from './accounts/accounts-api';
 import { riderFor, type SignedIn } from './accounts/sessions';
 import { billingApi } from './billing/billing-api';
+import { isOutage } from './database/outage';
 import { forecastsApi } from './forecasts/forecasts-api';
-import { platformsApi } from './platforms/platforms-api';
-import { routesApi } from './routes/routes-api';
-import type { Services } from './services';
+import { healthApi } from './health/health-api';
 import { ApiError } from './http/api-error';
 import { MAX_JSON_BYTES } from './http/input';
 import { webApp } from './http/web-app';
+import { platformsApi } from './platforms/platforms-api';
+import { routesApi } from './routes/routes-api';
+import type { Services } from './services';
+
+/** Compressing takes as long as making a forecast, which pays only on these. */
+const LARGE_ANSWERS = ['/forecasts', '/forecasts/:id', '/routes', '/routes/:id/course'];
 
 function refuse(c: Context, { code, message, retryAfterSeconds }: ApiError): Response {
   if (retryAfterSeconds) c.header('Retry-After', String(retryAfterSeconds));
@@ -51,7 +57,8 @@ export function createApi(services: Services, webRoot: string | undefined): Hono
       c.req.method === 'GET' || Number(c.req.header('content-length')) <= MAX_JSON_BYTES;
     return small || c.req.path === '/routes' ? next() : limitJson(c, next);
   });
-  api.get('/health', (c) => c.json({ status: 'ok' }));
+  api.on('GET', LARGE_ANSWERS, compress());
+  api.route('/', healthApi(services));
   api.route('/', accountsApi(services));
   api.route('/', billingApi(services));
   api.route('/', platformsApi(services));
@@ -61,6 +68,14 @@ export function createApi(services: Services, webRoot: string | undefined): Hono
   api.notFound((c) => refuse(c, new ApiError('not_found', 'There is nothing at this address.')));
   api.onError(async (error, c) => {
     if (error instanceof ApiError) return refuse(c, error);
+    const call = { method: c.req.method, path: c.req.path };
+    if (isOutage(error)) {
+      log.error({ ...call, reason: error.message }, 'database unavailable');
+      return refuse(
+        c,
+        new ApiError('unavailable', 'The server is having trouble. Try again soon.'),
+      );
+    }
     if (c.req.raw.signal.aborted)
       return refuse(c, new ApiError('invalid', 'The call was cut off.'));
     // A write fails like this when the account is deleted while its call is under way.
@@ -68,7 +83,7 @@ export function createApi(services: Services, webRoot: string | undefined): Hono
     const gone: unknown = rider && (await riderFor(services, rider.tokenHash).catch((why) => why));
     if (gone instanceof ApiError) return refuse(c, gone);
     // Only the stack: a database error's other fields can quote a row.
-    log.error({ method: c.req.method, path: c.req.path, stack: error.stack }, 'request failed');
+    log.error({ ...call, stack: error.stack }, 'request failed');
     return refuse(c, new ApiError('internal', 'Something went wrong on our side. Try again.'));
   });
   return api;

@@ -31,15 +31,29 @@ Settings, as environment variables:
 
 The manual's page on running a server lists the rest.`;
 
+/** Inside the 10 seconds after which container runtimes kill a process. */
+const SHUTDOWN_MS = 9000;
+
 async function serve(demo: boolean): Promise<void> {
+  // A line that cannot be written is dropped. Pino's own stream would throw, then retry for ever.
+  process.stdout.on('error', () => {});
+  const log = pino({ base: undefined }, process.stdout);
   const server = await startServer({
     environment: process.env,
     demo,
-    log: pino({ base: undefined }),
+    log,
     now: () => Date.now(),
     webRoot: fileURLToPath(new URL('web', import.meta.url)),
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  const shutDown = (): void => {
+    // A frozen database answers neither queries nor goodbyes, and its sockets would keep us alive.
+    setTimeout(() => {
+      log.warn('shutdown cut short');
+      process.exit();
+    }, SHUTDOWN_MS).unref();
+    void server.close();
+  };
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, shutDown);
   console.log(`Cycling Weather Gear${demo ? ' (demo)' : ''} is at ${server.url}${WEB_BASE}/`);
 }
 

@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 import { dropExpiredResetCodes } from './accounts/password-reset';
 import { dropEndedSessions } from './accounts/sessions';
 import { createApi } from './create-api';
-import { openDatabase } from './database/open-database';
+import { dropDeletedPages, openDatabase } from './database/open-database';
 import { listen, type Listener } from './http/listen';
 import { RateLimits } from './http/rate-limits';
 import { openPlatforms } from './platforms/platforms';
@@ -45,6 +45,8 @@ export async function startServer(options: ServerOptions): Promise<Listener> {
   try {
     const db = await openDatabase(settings, log);
     cleanUps.push(() => db.destroy());
+    // The last run may have stopped before it could.
+    await dropDeletedPages(db);
     const weather = await chooseWeather(settings, log);
     cleanUps.push(() => weather?.close?.());
     const publicUrl = (): string => settings.PUBLIC_URL ?? listener.url;

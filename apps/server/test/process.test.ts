@@ -1,41 +1,14 @@
 import { existsSync } from 'node:fs';
 import { Agent, request } from 'node:http';
 import { Readable } from 'node:stream';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { version } from '../../../package.json';
-import { clientFor, signIn } from './support/client';
+import { clientFor } from './support/client';
 import { northboundGpx } from './support/gpx';
 import { riderWithRoute } from './support/rides';
-import { POSTGRES_URL, scratchStore } from './support/scratch-store';
+import { POSTGRES_URL } from './support/scratch-store';
 import { FROM_SOURCE, runServer } from './support/server-process';
-import { weatherFixture } from './support/weather-fixture';
-
-/** Starts server processes that share one store. */
-async function cluster() {
-  const store = await scratchStore();
-  const { WEATHER_FIXTURE } = weatherFixture(store.dir);
-  const started = [];
-  onTestFinished(async () => {
-    await Promise.all(started.map((server) => server.stop('SIGKILL')));
-    await store.remove();
-  });
-  const startAt = new Date().toISOString();
-  return async (nodeFlags = []) => {
-    const server = runServer([...nodeFlags, ...FROM_SOURCE], {
-      ...store.settings,
-      WEATHER_FIXTURE,
-    });
-    started.push(server);
-    const url = await server.listening();
-    return {
-      ...server,
-      url,
-      now: () => startAt,
-      settings: store.settings,
-      signIn: (login) => signIn(url, login),
-    };
-  };
-}
+import { serverProcesses } from './support/server-processes';
 
 describe('the command', () => {
   const run = async (words, settings = {}) => {
@@ -65,14 +38,12 @@ describe('the command', () => {
   });
 
   test('prints a reset code beside a running server, or says why not', async () => {
-    const server = await (await cluster())();
+    const server = await (await serverProcesses())();
     const { login } = await server.signIn({ email: 'ada@example.com' });
     const [status, output] = await run(['reset-code', 'Ada@Example.com'], server.settings);
     const code = /^(\w{4}-){3}\w{4}$/m.exec(output)[0];
     const reset = { ...login, code, password: 'another password' };
-    expect([status, (await clientFor(server.url).post('/auth/reset', reset)).status]).toEqual([
-      0, 200,
-    ]);
+    expect([status, (await server.post('/auth/reset', reset)).status]).toEqual([0, 200]);
 
     expect(await run(['reset-code', 'bob@example.com'], server.settings)).toEqual([
       1,
@@ -87,7 +58,7 @@ describe('the command', () => {
   });
 
   test('finishes an upload that is under way before it shuts down', async () => {
-    const server = await (await cluster())();
+    const server = await (await serverProcesses())();
     const { token } = await server.signIn();
     const headers = { authorization: `Bearer ${token}`, expect: '100-continue' };
     const upload = request(`${server.url}/routes`, { method: 'POST', headers });
@@ -109,7 +80,7 @@ describe('the command', () => {
 });
 
 test('kill -9 under load loses nothing that was acknowledged, and leaves the quota right', async () => {
-  const start = await cluster();
+  const start = await serverProcesses();
   const first = await start();
   const riders = await Promise.all(Array.from({ length: 8 }, () => riderWithRoute(first)));
   let acknowledged = 0;
@@ -144,7 +115,7 @@ test('kill -9 under load loses nothing that was acknowledged, and leaves the quo
 test.runIf(POSTGRES_URL)(
   'two processes on one database keep the quota and the trial exact',
   async () => {
-    const start = await cluster();
+    const start = await serverProcesses();
     const servers = await Promise.all([start(), start()]);
     const rider = await riderWithRoute(servers[0]);
     const onBoth = async (count, path, body) => {
@@ -167,7 +138,7 @@ test.runIf(POSTGRES_URL)(
 );
 
 test('oversized, deeply nested and entity-laden uploads are refused within a 96 MB heap', async () => {
-  const server = await (await cluster())(['--max-old-space-size=96']);
+  const server = await (await serverProcesses())(['--max-old-space-size=96']);
   const rider = await server.signIn();
   /** Sends `opening` and then `filler` for `megabytes`, and stops at the server's answer. */
   const pour = (opening, filler, megabytes = 60, headers = {}) =>

@@ -5,7 +5,8 @@ import { createServer } from 'node:http';
 import { isIPv6, type AddressInfo, type Socket } from 'node:net';
 import { SettingsError } from '../settings';
 
-const DRAIN_MS = 10_000;
+/** Leaves the rest of a shutdown time to end within 10 seconds. */
+const DRAIN_MS = 8000;
 const TIMEOUTS = {
   /** Longer than a proxy keeps an idle connection, so that it never reuses one as it closes. */
   keepAliveTimeout: 125_000,

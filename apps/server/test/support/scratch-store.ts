@@ -7,11 +7,13 @@ import pg from 'pg';
 /** With this set, the suite runs on PostgreSQL: each server gets a database of its own there. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
-  const client = new pg.Client(POSTGRES_URL);
+export async function queryOnce(url, statement) {
+  const client = new pg.Client(url);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return (await client.query(statement).finally(() => client.end())).rows;
 }
+
+const administer = (statement) => queryOnce(POSTGRES_URL, statement);
 
 /** An empty data folder and database, as the settings that name them. */
 export async function scratchStore() {
