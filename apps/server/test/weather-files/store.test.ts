@@ -12,6 +12,7 @@ import { dirname, join } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import {
   eventually,
+  GRID,
   ISSUED,
   OLDER,
   olderRun,
@@ -69,6 +70,17 @@ describe('each file is decoded once', () => {
     const { forecast } = await openFolder(dir);
     rmSync(dir, { recursive: true });
     expect((await forecast(1, 2)).each('tempC')).toEqual([10, 10]);
+  });
+
+  test('a crowd of rides over more files than are held open all get their weather', async () => {
+    const dir = tempFolder();
+    const grid = { ...GRID, columns: 2, rows: 2, firstLat: 47, firstLon: 8 };
+    const temperature = (_, __, hour) => 273.15 + hour / 100;
+    writeRun(dir, run({ grid, hours: hoursFrom(0, 600), temperature }));
+    const { forecast } = await openFolder(dir);
+    for (const { each } of await Promise.all([forecast(0, 599), forecast(0, 599)])) {
+      expect(each('tempC')).toEqual(hoursFrom(0, 599).map((hour) => hour / 100));
+    }
   });
 
   test('run totals beside the buckets are not stored', async () => {
@@ -211,7 +223,7 @@ describe('waiting for the decoder', () => {
     const dir = tempFolder();
     writeRun(join(dir, 'old'), olderRun());
     const { dataDir } = await openFolder(dir);
-    writeRun(join(dir, 'new'), run({ hours: hoursFrom(0, 120) }));
+    writeRun(join(dir, 'new'), run({ hours: hoursFrom(0, 400) }));
     const { source, forecast } = await serveFolder(dir, { dataDir, patienceMs: 0 });
     expect(source.reach().issuedAt).toBe(OLDER);
     await expect(forecast(100, 101)).rejects.toThrow('being prepared');

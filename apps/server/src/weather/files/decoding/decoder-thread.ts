@@ -1,7 +1,7 @@
 import { on } from 'node:events';
 import type { Worker } from 'node:worker_threads';
 import { startWorker } from '../../../start-worker';
-import { createQueue } from '../queue';
+import { createQueue } from './queue';
 import { isUsable, type Run } from '../runs/runs';
 import type { StoredField } from '../store/layout';
 import type { Fault } from './catalogue';

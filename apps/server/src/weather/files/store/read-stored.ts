@@ -1,5 +1,5 @@
 import { open, type FileHandle } from 'node:fs/promises';
-import { createQueue } from '../queue';
+import { LRUCache } from 'lru-cache';
 import type { Slice } from '../runs/fields';
 import {
   blockBytes,
@@ -25,21 +25,16 @@ export interface NodeRange {
   count: number;
 }
 
-/** A crowd of rides must not use up the process's file descriptors. */
-const MAX_OPEN_FILES = 32;
-const queues = Array.from({ length: MAX_OPEN_FILES }, createQueue);
-let opened = 0;
-
-function withStoredFile<T>(path: string, read: (file: FileHandle) => Promise<T>): Promise<T> {
-  return queues[opened++ % MAX_OPEN_FILES]!(async () => {
-    try {
-      const file = await open(path);
-      return await read(file).finally(() => file.close());
-    } catch (cause) {
-      throw new StoreFailure(`${path} cannot be read`, { cause });
-    }
-  });
-}
+/**
+ * Opening and closing would cost a ride more than its reads. Handles are held only briefly, since
+ * one keeps a deleted file on the disk. Closing waits for the reads that have begun.
+ */
+const handles = new LRUCache<string, Promise<FileHandle>>({
+  max: 512,
+  ttl: 10_000,
+  ttlAutopurge: true,
+  dispose: (opening) => void opening.then((file) => file.close()).catch(() => {}),
+});
 
 async function fill<T extends Buffer | Uint16Array>(
   file: FileHandle,
@@ -51,8 +46,9 @@ async function fill<T extends Buffer | Uint16Array>(
   return target;
 }
 
-export function readStoredFile(path: string): Promise<StoredFile> {
-  return withStoredFile(path, async (file) => {
+export async function readStoredFile(path: string): Promise<StoredFile> {
+  const file = await open(path);
+  try {
     const { size } = await file.stat();
     const length = await fill(file, Buffer.alloc(LENGTH_BYTES), size - LENGTH_BYTES);
     const blocksEnd = size - LENGTH_BYTES - length.readUInt32LE();
@@ -68,21 +64,30 @@ export function readStoredFile(path: string): Promise<StoredFile> {
       return { origin, fields: fields.map((field, lane) => ({ ...field, block, lane })) };
     });
     return { bytes: size, slices };
-  });
+  } finally {
+    await file.close();
+  }
 }
 
 /** The codes of every field of a block at some nodes, one range after the other. */
-export function readCodes(block: Block, ranges: readonly NodeRange[]): Promise<Uint16Array> {
+export async function readCodes(block: Block, ranges: readonly NodeRange[]): Promise<Uint16Array> {
   const { path, offset, fieldCount } = block;
-  return withStoredFile(path, async (file) => {
-    const codes = new Uint16Array(ranges.reduce((sum, { count }) => sum + count, 0) * fieldCount);
+  const codes = new Uint16Array(ranges.reduce((sum, { count }) => sum + count, 0) * fieldCount);
+  let opening = handles.get(path);
+  if (!opening) handles.set(path, (opening = open(path)));
+  try {
+    const file = await opening;
     let filled = 0;
-    for (const { first, count } of ranges) {
+    const reads = ranges.map(({ first, count }) => {
       const part = codes.subarray(filled, (filled += count * fieldCount));
-      await fill(file, part, offset + first * fieldCount * CODE_BYTES);
-    }
+      return fill(file, part, offset + first * fieldCount * CODE_BYTES);
+    });
+    await Promise.all(reads);
     return codes;
-  });
+  } catch (cause) {
+    handles.delete(path);
+    throw new StoreFailure(`${path} cannot be read`, { cause });
+  }
 }
 
 /** In the block's order of nodes. */
