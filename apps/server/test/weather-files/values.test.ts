@@ -312,6 +312,17 @@ describe('UV', () => {
       2,
     );
   });
+
+  test('of both kinds of cloud in one file the instant is used, whichever comes first', async () => {
+    const instant = { ...FIELD_IDS.cloud, start: 12, value: 0 };
+    const mean = { ...instant, start: 11, window: { length: 1, statistic: 0 }, value: 100 };
+    for (const fields of [
+      [instant, mean],
+      [mean, instant],
+    ]) {
+      expect(await noonFactor(await openWithFields({}, fields))).toBeCloseTo(1, 2);
+    }
+  });
 });
 
 test('the same code at another level is not used', async () => {
