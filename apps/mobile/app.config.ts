@@ -20,6 +20,8 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
     ],
   },
   web: { output: 'single', favicon: './assets/icon.png' },
@@ -29,6 +31,7 @@ const config: ExpoConfig = {
     'expo-localization',
     'expo-web-browser',
     '@react-native-community/datetimepicker',
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -41,11 +44,23 @@ const config: ExpoConfig = {
           'Your rough location finds where you join a route. It stays on this phone.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // The module links Core Motion, and the App Store refuses that without a purpose.
+        motionUsagePermission: 'This app does not read your motion or fitness activity.',
       },
     ],
   ],
   experiments: { typedRoutes: true, baseUrl: process.env.WEB_BASE_URL },
 };
 
-export default config;
+/** A function, since Expo loads this file before it sets the mode and reads `.env`. */
+export default function checkedConfig(): ExpoConfig {
+  const server = process.env.EXPO_PUBLIC_API_URL ?? '';
+  // The web build calls the server that serves it. A released phone app has nothing to fall back on.
+  const phoneRelease = process.env.NODE_ENV === 'production' && !process.env.WEB_BASE_URL;
+  if (phoneRelease && !/^https:\/\/[^\s/]/.test(server)) {
+    throw new Error(
+      'A release build needs EXPO_PUBLIC_API_URL, the https:// address of its server.',
+    );
+  }
+  return config;
+}
