@@ -44,6 +44,10 @@ export default defineConfig([
     rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
   },
   forbid(['packages/grib/src/**', 'apps/server/src/**'], apps),
+  forbid(['apps/server/src/{http,database}/*.ts'], apps, {
+    regex: '^\\.\\./(?!settings$)',
+    message: 'Features stand on this folder, so it imports none of them.',
+  }),
   forbid(['packages/{advice,contracts}/src/**'], apps, node),
   {
     files: ['packages/advice/src/**'],
@@ -59,6 +63,18 @@ export default defineConfig([
     files: ['apps/mobile/src/**'],
     ignores: ['**/*.web.{ts,tsx}'],
     rules: { 'no-restricted-globals': ['error', 'window', 'document', 'localStorage'] },
+  },
+  {
+    files: ['apps/mobile/src/features/*/{application,presentation}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ":function[async=true] CallExpression[callee.object.name='router']",
+          message: "A late reply must not move the rider: navigate in useTask's `next`.",
+        },
+      ],
+    },
   },
   forbid(['apps/mobile/src/{components,theme,localization,infrastructure}/**'], node, features),
   forbid(['apps/mobile/src/features/*/data/**'], node, presentation, application),

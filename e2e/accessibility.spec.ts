@@ -31,7 +31,7 @@ for (const colorScheme of ['light', 'dark']) {
     };
 
     await page.goto(server.url);
-    await audit(rider.button('Sign in with Strava'));
+    await audit(rider.button('Connect with Strava'));
     await rider.signIn();
     await audit(rider.button('Import a GPX file'));
     await open(rider.button('Import a GPX file'), rider.button('Choose a GPX file'));
@@ -49,7 +49,7 @@ for (const colorScheme of ['light', 'dark']) {
     await open(rider.tab('Account'), rider.button('Upgrade'));
     for (const [name, landmark] of [
       ['Upgrade', 'Subscribe'],
-      ['Connections', 'Connect Strava'],
+      ['Connections', 'Connect with Strava'],
       ['Delete account', 'Delete my account'],
     ]) {
       await open(rider.button(name), rider.button(landmark));

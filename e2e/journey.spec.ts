@@ -72,7 +72,7 @@ test('preferences reword a stored forecast and shape the next, and survive a rel
   await rider.radio('Imperial').click();
   await rider.radio('Run cold').click();
   const saved = page.waitForResponse(
-    (response) => response.request().postData()?.includes('ownedItems') ?? false,
+    (response) => response.request().postData()?.includes('removeItems') ?? false,
   );
   await page.getByRole('checkbox', { name: 'Arm warmers' }).click();
   await saved;
@@ -147,7 +147,7 @@ test('a name full of markup stays text, and its forecast outlives the route', as
   await rider.back();
   await rider.button(/GPX 20/).click();
   await rider.button('Delete route').click();
-  await rider.button('Delete route').click();
+  await rider.answer('Delete route');
   await expect(rider.text('Connect a platform or import a GPX file')).toBeVisible();
   await rider.tab('History').click();
   await rider.button(/^Jersey and shorts/).click();

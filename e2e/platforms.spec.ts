@@ -3,7 +3,7 @@ import { expect, test } from './support/app';
 test('from Connect to a forecast on a synced route, and Disconnect', async ({ rider }) => {
   await rider.signIn();
   await rider.button('Connect a platform').click();
-  await rider.button('Connect Strava').click();
+  await rider.button('Connect with Strava').click();
   await rider.button('Allow').click();
   await expect(rider.text('Last synced')).toBeVisible();
   await rider.back();
@@ -18,19 +18,19 @@ test('from Connect to a forecast on a synced route, and Disconnect', async ({ ri
   await rider.button('Connections').click();
   await rider.button('Disconnect Strava').click();
   await rider.button('Delete the routes').click();
-  await expect(rider.button('Connect Strava')).toBeVisible();
+  await expect(rider.button('Connect with Strava')).toBeVisible();
   await rider.back();
   await expect(rider.text('Connect a platform or import a GPX file')).toBeVisible();
 });
 
 test('platform sign-in, after first refusing it', async ({ rider, page, server }) => {
   await page.goto(server.url);
-  await rider.button('Sign in with Komoot').click();
+  await rider.button('Connect with Komoot').click();
   await rider.button('Deny').click();
   await expect(rider.text('You did not allow access')).toBeVisible();
   await rider.button('Back').last().click();
 
-  await rider.button('Sign in with Komoot').click();
+  await rider.button('Connect with Komoot').click();
   await rider.button('Allow').click();
   await expect(rider.button(/Komoot \d/).first()).toBeVisible();
   await rider.tab('Account').click();

@@ -7,6 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { northboundGpx } from '../../apps/server/test/support/gpx';
 import { BUILT, runServer } from '../../apps/server/test/support/server-process';
 import { weatherFixture } from '../../apps/server/test/support/weather-fixture';
+import { lineOf } from './line';
 
 export const SHARED_GPX = fileURLToPath(new URL('../../../shared/gpx/', import.meta.url));
 export const hasSharedGpx = existsSync(SHARED_GPX);
@@ -32,6 +33,7 @@ export function riderOn(page, url) {
     text,
     pick,
     radio: (name) => page.getByRole('radio', { name, exact: true }),
+    answer: (name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
     back: () => button('Back').click(),
     async signIn(email = `${randomUUID()}@example.com`) {
       await page.goto(url);
@@ -72,6 +74,10 @@ export const test = base.extend({
     await provide({ url: await server.listening(), setWeather });
     await server.stop();
     rmSync(dir, { recursive: true });
+  },
+  line: async ({ page }, provide) => {
+    await provide(await lineOf(page));
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
   rider: async ({ page, server }, provide) => {
     const errors = [];

@@ -1,53 +1,93 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { z } from 'zod';
 
-// Everything here is a copy of what the server holds, so a failed read or write only costs a fetch.
-
 /** The digit is the format's version. */
 const PREFIX = 'cwg:1:';
 
-function decode<Schema extends z.ZodTypeAny>(
-  schema: Schema,
-  text: string | null,
-): z.infer<Schema>[] {
+type Schema<Value> = z.ZodType<Value, z.ZodTypeDef, unknown>;
+
+/** A value's place on the device. */
+export interface Shelf<Value> {
+  read(): Promise<Value | undefined>;
+  write(value: Value): void;
+}
+
+let lastStep: Promise<unknown> = Promise.resolve();
+
+/**
+ * One step at a time, so that no write lands after sign-out has cleared the cache. All of it is
+ * a copy of what the server holds, so a step that fails only costs a fetch.
+ */
+function inTurn<Result>(step: () => Promise<Result>): Promise<Result | undefined> {
+  const done = lastStep.then(step).catch(() => undefined);
+  lastStep = done;
+  return done;
+}
+
+function decode<Value>(schema: Schema<Value>, text: string | null): Value | undefined {
   try {
-    return [schema.parse(JSON.parse(text ?? ''))];
+    return schema.parse(JSON.parse(text ?? ''));
   } catch {
-    return [];
+    return undefined;
   }
 }
 
 async function keysUnder(group: string): Promise<string[]> {
-  const keys = await AsyncStorage.getAllKeys().catch(() => []);
-  return keys.filter((key) => key.startsWith(PREFIX + group));
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX + group));
 }
 
-export async function readCached<Schema extends z.ZodTypeAny>(
-  key: string,
-  schema: Schema,
-): Promise<z.infer<Schema> | undefined> {
-  return decode(schema, await AsyncStorage.getItem(PREFIX + key).catch(() => null))[0];
+export function recordShelf<Value>(name: string, schema: Schema<Value>): Shelf<Value> {
+  return {
+    read: () => inTurn(async () => decode(schema, await AsyncStorage.getItem(PREFIX + name))),
+    write: (value) => void inTurn(() => AsyncStorage.setItem(PREFIX + name, JSON.stringify(value))),
+  };
 }
 
-/** Every readable record whose key starts with `group`. */
-export async function readCachedGroup<Schema extends z.ZodTypeAny>(
+/**
+ * A list with a key for each item, of which only the new and changed ones are written. It keeps
+ * the first items that fit in `maxChars`, and reads back by falling id.
+ */
+export function listShelf<Item extends object>(
   group: string,
-  schema: Schema,
-): Promise<z.infer<Schema>[]> {
-  const records = await AsyncStorage.multiGet(await keysUnder(group)).catch(() => []);
-  return records.flatMap(([, text]) => decode(schema, text));
+  schema: Schema<Item>,
+  idOf: (item: Item) => string,
+  maxChars = Infinity,
+): Shelf<Item[]> {
+  const storedChars = new WeakMap<Item, number>();
+
+  async function read(): Promise<Item[] | undefined> {
+    const records = await AsyncStorage.multiGet((await keysUnder(group)).sort().reverse());
+    const items = records.flatMap(([, text]) => {
+      const item = decode(schema, text);
+      if (item) storedChars.set(item, text!.length);
+      return item ?? [];
+    });
+    return items.length > 0 ? items : undefined;
+  }
+
+  async function write(items: Item[]): Promise<void> {
+    const unwanted = new Set(await keysUnder(group));
+    const changed = [];
+    let room = maxChars;
+    for (const item of items) {
+      const key = PREFIX + group + idOf(item);
+      const stored = unwanted.has(key) ? storedChars.get(item) : undefined;
+      const text = stored ? '' : JSON.stringify(item);
+      room -= stored ?? text.length;
+      if (room < 0) break;
+      unwanted.delete(key);
+      if (!stored) changed.push({ item, key, text });
+    }
+    if (unwanted.size > 0) await AsyncStorage.multiRemove([...unwanted]);
+    for (const { item, key, text } of changed) {
+      await AsyncStorage.setItem(key, text);
+      storedChars.set(item, text.length);
+    }
+  }
+
+  return { read: () => inTurn(read), write: (items) => void inTurn(() => write(items)) };
 }
 
-export async function writeCached(key: string, value: unknown): Promise<void> {
-  await AsyncStorage.setItem(PREFIX + key, JSON.stringify(value)).catch(() => undefined);
-}
-
-/** Removes a group's records, but for those that `keep` picks from its keys in order. */
-export async function trimCached(
-  group: string,
-  keep: (keys: string[]) => string[] = () => [],
-): Promise<void> {
-  const keys = (await keysUnder(group)).sort();
-  const kept = new Set(keep(keys));
-  await AsyncStorage.multiRemove(keys.filter((key) => !kept.has(key))).catch(() => undefined);
+export async function clearCache(): Promise<void> {
+  await inTurn(async () => AsyncStorage.multiRemove(await keysUnder('')));
 }

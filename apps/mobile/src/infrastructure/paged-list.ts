@@ -1,6 +1,5 @@
-import type { Failure } from './failure';
-import { useNetwork } from './http';
-import { recordFailure, riderStore, type Store } from './rider-store';
+import { asFailure, type Failure } from './failure';
+import { riderStore, type Store } from './rider-store';
 
 interface Identified {
   /** Ids rise with time, so they order a list and serve as its cursor. */
@@ -13,10 +12,6 @@ export interface PagedState<Item> {
   /** The oldest id fetched while there are more; null at the end, undefined before any fetch. */
   cursor: string | null | undefined;
   failure: Failure | null;
-}
-
-export interface PagedView<Item> extends Omit<PagedState<Item>, 'cursor'> {
-  hasMore: boolean;
 }
 
 interface Source<Item> {
@@ -76,7 +71,7 @@ export class PagedList<Item extends Identified> {
       const joinsUp = !startOver && cursor !== undefined && nextCursor && before.has(nextCursor);
       this.useState.setState({ cursor: joinsUp ? cursor : nextCursor, failure: null });
     } catch (error) {
-      recordFailure(this.useState, error);
+      this.useState.setState({ failure: asFailure(error) });
     }
   }
 
@@ -88,15 +83,7 @@ export class PagedList<Item extends Identified> {
       this.put(items, ({ id }) => id < cursor && id >= (nextCursor ?? ''));
       this.useState.setState({ cursor: nextCursor, failure: null });
     } catch (error) {
-      recordFailure(this.useState, error);
+      this.useState.setState({ failure: asFailure(error) });
     }
   }
-}
-
-/** Online, only the fetched pages show, so that the list has no holes. Offline, all that is saved. */
-export function usePagedView<Item extends Identified>(list: PagedList<Item>): PagedView<Item> {
-  const { items, cursor, failure } = list.useState();
-  const offline = useNetwork((network) => network.offline);
-  if (!cursor || offline) return { items, failure, hasMore: false };
-  return { items: items && items.filter(({ id }) => id >= cursor), failure, hasMore: true };
 }

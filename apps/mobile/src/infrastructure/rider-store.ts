@@ -1,6 +1,6 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { trimCached } from './cache';
-import { asFailure, type Failure } from './failure';
+import { clearCache } from './cache';
+import { queryClient, RIDER } from './query-client';
 
 export type Store<State> = UseBoundStore<StoreApi<State>>;
 
@@ -13,16 +13,8 @@ export function riderStore<State extends object>(initial: State): Store<State> {
   return store;
 }
 
-/** Records why a refresh failed, unless it is that its rider has signed out. */
-export function recordFailure(
-  store: { setState(state: { failure: Failure }): void },
-  error: unknown,
-): void {
-  const failure = asFailure(error);
-  if (failure.code !== 'unauthorized') store.setState({ failure });
-}
-
 export async function forgetRider(): Promise<void> {
+  queryClient.removeQueries({ queryKey: [RIDER] });
   for (const reset of resets) reset();
-  await trimCached('');
+  await clearCache();
 }

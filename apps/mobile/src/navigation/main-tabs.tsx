@@ -1,9 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui';
-import { useSyncWatch } from '@/features/connections/application/use-sync-watch';
-import { startUp } from '@/features/home/application/home';
 import { strings } from '@/localization/strings';
 import { fonts, useColors } from '@/theme/theme';
 
@@ -13,8 +11,6 @@ const BAR_HEIGHT = 58;
 export function MainTabs(): ReactNode {
   const { accent, quiet, card } = useColors();
   const { bottom } = useSafeAreaInsets();
-  useEffect(() => void startUp(), []);
-  useSyncWatch();
 
   return (
     <Tabs

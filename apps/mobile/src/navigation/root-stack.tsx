@@ -1,15 +1,20 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DefaultTheme, router, Stack, ThemeProvider, type Theme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, useColorScheme } from 'react-native';
-import { Action, Toasts } from '@/components/ui';
+import { Action, Questions, Toasts, useReducedMotion } from '@/components/ui';
 import { forecastList } from '@/features/forecast/application/forecasts';
-import { restoreSession, useSession } from '@/features/session/application/session';
+import { useRevocations } from '@/features/session/application/revocations';
+import { useSession } from '@/features/session/application/session';
+import { queryClient } from '@/infrastructure/query-client';
+import { useReconnection } from '@/infrastructure/reach';
 import { strings } from '@/localization/strings';
 import { DarkContext, fonts, useColors, useIsDark } from '@/theme/theme';
+import { launch, RiderDataKeeper } from './rider-data';
 
 function useNavigationTheme(): Theme {
   const { action, page, text, line, accent } = useColors();
@@ -37,14 +42,23 @@ function webBack({ canGoBack }: { canGoBack?: boolean }): ReactNode {
 }
 
 function resultTitle({ id }: { id: string }): string {
-  return forecastList.find(id)?.routeName ?? strings.result.title;
+  return (
+    forecastList.value?.find((forecast) => forecast.id === id)?.routeName ?? strings.result.title
+  );
+}
+
+function LineKeeper(): null {
+  useReconnection();
+  useRevocations();
+  return null;
 }
 
 function Screens(): ReactNode {
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold });
   const status = useSession((session) => session.status);
   const theme = useNavigationTheme();
-  useEffect(() => void restoreSession(), []);
+  const reducedMotion = useReducedMotion();
+  useEffect(() => void launch(), []);
   if (status === 'starting' || !(fontsLoaded || fontError)) return null;
 
   return (
@@ -52,6 +66,7 @@ function Screens(): ReactNode {
       <StatusBar style="auto" />
       <Stack
         screenOptions={{
+          animation: reducedMotion ? 'none' : 'default',
           headerShadowVisible: false,
           headerBackButtonDisplayMode: 'minimal',
           headerTitleStyle: { fontFamily: fonts.strong },
@@ -76,6 +91,8 @@ function Screens(): ReactNode {
         <Stack.Screen name="authorized" options={{ title: strings.connections.returnTitle }} />
         <Stack.Screen name="+not-found" options={{ title: strings.common.lostTitle }} />
       </Stack>
+      {status === 'signed-in' && <RiderDataKeeper />}
+      <Questions />
       <Toasts />
     </ThemeProvider>
   );
@@ -84,7 +101,10 @@ function Screens(): ReactNode {
 export function RootStack(): ReactNode {
   return (
     <DarkContext value={useColorScheme() === 'dark'}>
-      <Screens />
+      <QueryClientProvider client={queryClient}>
+        <LineKeeper />
+        <Screens />
+      </QueryClientProvider>
     </DarkContext>
   );
 }

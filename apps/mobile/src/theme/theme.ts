@@ -27,6 +27,7 @@ const light = {
   accentWell: '#FBEADB',
   danger: '#A8231B',
   water: '#1F6FB2',
+  scrim: '#0B171699',
   /** Cold to hot. */
   heatScale: ['#4B3F9E', '#2A62B8', '#1F93B0', '#2F9468', '#B08E0A', '#DB6A14', '#B5261E'],
   /** Dry to heavy. */
@@ -54,6 +55,7 @@ const dark: Colors = {
   accentWell: '#36261A',
   danger: '#FF9C91',
   water: '#74B9F2',
+  scrim: '#000000B3',
   heatScale: ['#A99BFF', '#6FA2FF', '#4CCBE6', '#5FD39B', '#E8CE4F', '#FFA04F', '#FF6F61'],
   rainScale: ['#6B8882', '#A5DCF0', '#4FA3F0', '#B39DFF'],
   windScale: ['#5FD3AE', '#6B8882', '#FFB85C', '#FF6F61'],

@@ -1,12 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Paths } from 'expo-file-system';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { keychain } from 'expo-secure-store';
 import { randomUUID } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
+import { cpSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { Alert, AppState } from 'react-native';
 import { northboundGpx } from '../../../server/test/support/gpx';
 import { startBackend } from './backend';
 
@@ -22,34 +24,59 @@ console.error = (message, ...rest) => /act\(\.\.\.\)/.test(message) || logError(
 export const backend = () => mockBackend;
 export const seen = async (text) => (await screen.findAllByText(text))[0];
 export const tap = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  void fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
 export const go = (path) => act(() => jest.requireActual('expo-router').router.navigate(path));
+
+/** Presses a button of the phone's own dialog, once one is open, and gives what the dialog said. */
+export async function answer(label) {
+  await waitFor(() => expect(Alert.alert).toHaveBeenCalled());
+  const [title, detail, buttons] = Alert.alert.mock.lastCall;
+  Alert.alert.mockClear();
+  await act(async () => buttons.find(({ text }) => text === label).onPress());
+  return { title, detail, buttons };
+}
+
+export async function leaveAndReturn() {
+  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
+  for (const state of ['background', 'active']) {
+    await act(async () => listeners.forEach((listener) => listener(state)));
+  }
+}
 
 /** Starts the app afresh on what the device has stored, as after a restart of the phone. */
 export async function launch() {
   if (!screen.isDetached) screen.unmount();
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   await jest.requireActual('@/infrastructure/rider-store').forgetRider();
-  jest.requireActual('@/infrastructure/http').authorizeCalls(null);
+  jest.requireActual('@/infrastructure/http').authorizeCalls({ token: null });
   jest
     .requireActual('@/features/session/application/session')
-    .useSession.setState({ status: 'starting' });
+    .useSession.setState({ status: 'starting' }, true);
+  jest.requireActual('@/infrastructure/query-client').queryClient.clear();
   if (stored.length > 0) await AsyncStorage.multiSet(stored);
   render(<ExpoRoot context={getMockContext('./src/app')} location="/" />);
 }
 
-export async function signIn() {
+export async function signIn({ forecastsLeft = 20 } = {}) {
+  const email = `${randomUUID()}@example.com`;
   await launch();
-  fireEvent.changeText(await screen.findByLabelText('E-mail'), `${randomUUID()}@example.com`);
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
   await tap('Continue');
-  await seen('20 of 20 forecasts left this week');
+  await seen(`${forecastsLeft} of 20 forecasts left this week`);
+  return email;
 }
 
 export async function importFile(gpx = northboundGpx(42)) {
   const uri = join(mockBackend.dir, 'ride.gpx');
   writeFileSync(uri, gpx);
-  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'ride.gpx', size: gpx.length }] });
+  getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory = true }) => {
+    const copy = join(Paths.cache, 'DocumentPicker', 'picked.gpx');
+    if (copyToCacheDirectory) cpSync(uri, copy);
+    return {
+      assets: [{ uri: copyToCacheDirectory ? copy : uri, name: 'ride.gpx', size: gpx.length }],
+    };
+  });
   await go('/import');
   await tap('Choose a GPX file');
 }
@@ -61,7 +88,11 @@ export async function forecastARide() {
   await seen('At the start');
 }
 
-beforeAll(async () => void (mockBackend = await startBackend()));
+beforeAll(async () => {
+  mockBackend = await startBackend();
+  Paths.cache = join(mockBackend.dir, 'cache');
+  jest.spyOn(Alert, 'alert').mockImplementation(() => {});
+});
 afterAll(() => mockBackend.stop());
 beforeEach(async () => {
   mockBackend.line = () => 'up';

@@ -17,18 +17,44 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  File: class {
-    constructor(uri) {
-      this.arrayBuffer = async () =>
-        new Uint8Array(jest.requireActual('node:fs').readFileSync(uri)).buffer;
+jest.mock('expo-file-system', () => {
+  const fs = jest.requireActual('node:fs');
+  class Entry {
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
-  },
-}));
-jest.mock('expo-location', () => ({
-  Accuracy: {},
-  requestForegroundPermissionsAsync: async () => ({ granted: false }),
-}));
+    get exists() {
+      return fs.existsSync(this.uri);
+    }
+    get size() {
+      return fs.statSync(this.uri).size;
+    }
+    create = () => fs.mkdirSync(this.uri, { recursive: true });
+    delete = () => fs.rmSync(this.uri, { recursive: true });
+    copy = (to) => fs.promises.copyFile(this.uri, to.uri);
+  }
+  return { File: Entry, Directory: Entry, Paths: {} };
+});
+// Node's networking, doing what React Native's does: a body of `{ uri }` is sent from that file.
+jest.mock('axios', () => {
+  const axios = jest.requireActual('axios');
+  const overHttp = axios.getAdapter('http');
+  const { createReadStream } = jest.requireActual('node:fs');
+  axios.defaults.adapter = jest.fn((call) =>
+    overHttp(call.data?.uri ? { ...call, data: createReadStream(call.data.uri) } : call),
+  );
+  return axios;
+});
+jest.mock('expo-location', () => {
+  const phone = { granted: false, coords: null };
+  return {
+    phone,
+    Accuracy: {},
+    getForegroundPermissionsAsync: async () => ({ ...phone }),
+    requestForegroundPermissionsAsync: async () => ({ ...phone }),
+    getCurrentPositionAsync: async () => ({ ...phone }),
+  };
+});
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),

@@ -3,6 +3,7 @@ import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { fonts, radius, space, TOUCH_TARGET, useColors } from '@/theme/theme';
 import { ThemedText } from './themed-text';
 import { Column, fill } from './layout';
+import { useSpoken } from './use-spoken';
 
 export function useInputLook(): TextStyle {
   const { card, edge, text } = useColors();
@@ -21,6 +22,7 @@ export function useInputLook(): TextStyle {
 }
 
 export function FieldError({ children }: { children: string | null | undefined }): ReactNode {
+  useSpoken(children);
   if (!children) return null;
   return (
     <ThemedText kind="small" tone="danger" role="alert">

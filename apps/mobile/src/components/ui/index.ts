@@ -17,11 +17,15 @@ export {
   Section,
   useCardWidth,
 } from './layout';
-export { LoadingOrFailure, Notice, Spinner, Tag, LoadFailure } from './notice';
+export { FailureNotice, LoadingOrFailure, Notice, Spinner, Tag } from './notice';
 export { ListPage, MoreAction, Page } from './page';
+export { ask, Questions } from './questions';
+export { TaskAction } from './task-action';
 export { TimeField } from './time-field';
 export { announce, Toasts } from './toasts';
 export { CheckRow, SwitchLine } from './toggles';
 export { useLoaded } from './use-loaded';
 export { useNow } from './use-now';
+export { useReducedMotion } from './use-reduced-motion';
+export { useSpoken } from './use-spoken';
 export { useTask } from './use-task';

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Failure } from '@/infrastructure/failure';
 import { strings } from '@/localization/strings';
 import { radius, space, useColors } from '@/theme/theme';
 import { Action } from './actions';
 import { ThemedText } from './themed-text';
 import { Icon } from './icon';
 import { Column, fill, Row } from './layout';
+import { useSpoken } from './use-spoken';
 import { useTask } from './use-task';
 
 interface NoticeProps {
@@ -22,6 +24,7 @@ function NoticeAction({ label, onPress }: NonNullable<NoticeProps['action']>): R
 
 export function Notice({ children, warn, action }: NoticeProps): ReactNode {
   const { accent, accentWell, quiet, well } = useColors();
+  useSpoken(warn ? children : null);
   return (
     <Column style={[styles.notice, { backgroundColor: warn ? accentWell : well }]}>
       <Row gap="m">
@@ -35,20 +38,18 @@ export function Notice({ children, warn, action }: NoticeProps): ReactNode {
   );
 }
 
-interface LoadFailureProps {
-  failure: { code: string; message: string } | null;
-  /** Saved data is on screen all the same. */
-  showingSaved?: boolean;
+interface FailureProps {
+  failure: Failure | null;
   onRetry(): unknown;
 }
 
-/** A failed load, with its retry. */
-export function LoadFailure({ failure, showingSaved, onRetry }: LoadFailureProps): ReactNode {
+/** A failure, with a retry where one can help. */
+export function FailureNotice({ failure, onRetry }: FailureProps): ReactNode {
   if (!failure) return null;
-  const offline = showingSaved && failure.code === 'offline';
+  const retry = { label: strings.common.retry, onPress: onRetry };
   return (
-    <Notice warn={!offline} action={{ label: strings.common.retry, onPress: onRetry }}>
-      {offline ? strings.common.offline : failure.message}
+    <Notice warn action={failure.retryable ? retry : undefined}>
+      {failure.message}
     </Notice>
   );
 }
@@ -65,8 +66,8 @@ export function Spinner(): ReactNode {
 }
 
 /** What shows while there is nothing to show: a spinner, or why not. */
-export function LoadingOrFailure(props: Omit<LoadFailureProps, 'showingSaved'>): ReactNode {
-  return props.failure ? <LoadFailure {...props} /> : <Spinner />;
+export function LoadingOrFailure(props: FailureProps): ReactNode {
+  return props.failure ? <FailureNotice {...props} /> : <Spinner />;
 }
 
 export function Tag({ children, warm }: { children: string; warm?: boolean }): ReactNode {

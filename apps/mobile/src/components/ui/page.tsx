@@ -9,9 +9,11 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { refreshAll } from '@/infrastructure/server-copy';
 import { strings } from '@/localization/strings';
 import { MAX_CONTENT_WIDTH, space, useColors } from '@/theme/theme';
-import { Action } from './actions';
+import { Freshness, type Shown } from './freshness';
+import { TaskAction } from './task-action';
 import { ThemedText } from './themed-text';
 import { Column, fill } from './layout';
 import { useTask } from './use-task';
@@ -19,6 +21,8 @@ import { useTask } from './use-task';
 interface PageProps {
   /** For a page with no navigation bar, which then keeps clear of the status bar itself. */
   title?: string;
+  /** The server's data on this page, which is then kept fresh, and marked when it is not. */
+  shows?: Shown;
   children: ReactNode;
 }
 
@@ -44,7 +48,12 @@ function Frame({ title, children }: PageProps): ReactNode {
 }
 
 /** `footer` holds the page's main action, and stays in reach while the rest scrolls. */
-export function Page({ title, children, footer }: PageProps & { footer?: ReactNode }): ReactNode {
+export function Page({
+  title,
+  shows,
+  children,
+  footer,
+}: PageProps & { footer?: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const { line } = useColors();
   return (
@@ -54,6 +63,7 @@ export function Page({ title, children, footer }: PageProps & { footer?: ReactNo
         contentContainerStyle={[styles.content, styles.page, { paddingBottom: bottom + space.xl }]}
       >
         {title && <Title>{title}</Title>}
+        {shows && <Freshness shows={shows} />}
         {children}
       </ScrollView>
       {footer && (
@@ -68,15 +78,16 @@ export function Page({ title, children, footer }: PageProps & { footer?: ReactNo
 interface ListPageProps<Item> extends Required<PageProps> {
   items: readonly Item[];
   renderItem(item: Item, index: number): ReactElement;
-  onRefresh(): Promise<unknown>;
+  /** In place of refreshing what the page shows. */
+  onPull?(): Promise<unknown>;
   /** Shown below the items. `children` go above them. */
   end?: ReactNode;
 }
 
 /** A page whose list may be long, so that only the rows near the screen are drawn. */
 export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>): ReactNode {
-  const { title, children, items, renderItem, onRefresh, end } = props;
-  const refresh = useTask(onRefresh);
+  const { title, shows, children, items, renderItem, onPull, end } = props;
+  const refresh = useTask(onPull ?? (() => refreshAll(shows)));
   return (
     <Frame title={title}>
       <FlatList
@@ -88,6 +99,7 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
         ListHeaderComponent={
           <Column gap="l">
             <Title>{title}</Title>
+            <Freshness shows={shows} />
             {children}
           </Column>
         }
@@ -98,8 +110,7 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
 }
 
 export function MoreAction({ load }: { load(): Promise<unknown> }): ReactNode {
-  const { busy, run } = useTask(load);
-  return <Action look="outline" label={strings.common.showMore} busy={busy} onPress={run} />;
+  return <TaskAction look="outline" label={strings.common.showMore} task={useTask(load)} />;
 }
 
 const styles = StyleSheet.create({

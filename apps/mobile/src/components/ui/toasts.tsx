@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space, useColors } from '@/theme/theme';
 import { ThemedText } from './themed-text';
 import { createAnimations, QUICK } from './toast-animations';
+import { useReducedMotion } from './use-reduced-motion';
 
 // Tamagui only moves the toast. Its look comes from the app's own theme.
 const config = createTamagui({
@@ -17,7 +18,8 @@ const config = createTamagui({
 /** Above the tab bar and a page's main action. */
 const CLEARANCE = 96;
 
-export function announce(message: string): void {
+export function announce(message: string | undefined): void {
+  if (!message) return;
   toast(message);
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -27,7 +29,7 @@ export function Toasts(): ReactNode {
   const offset = { bottom: useSafeAreaInsets().bottom + CLEARANCE, left: space.l, right: space.l };
   return (
     <TamaguiProvider config={config} defaultTheme="plain">
-      <Toast position="bottom-center" visibleToasts={1}>
+      <Toast position="bottom-center" visibleToasts={1} reducedMotion={useReducedMotion()}>
         <Toast.Viewport portalToRoot={false} offset={offset}>
           <Toast.List
             renderItem={({ toast: shown, index }) => (

@@ -1,31 +1,20 @@
-import { useEffect, useState } from 'react';
-import { asFailure, type Failure } from '@/infrastructure/failure';
+import { useQuery } from '@tanstack/react-query';
+import type { Failure } from '@/infrastructure/failure';
+import { useStandingFailure } from './use-standing-failure';
 
 export interface Loaded<Value> {
+  /** Absent while the last load has failed. */
   value?: Value;
   failure: Failure | null;
-  reload(): void;
+  reload(): Promise<unknown>;
 }
 
-/** Something that one screen loads when it opens. `load` must keep its identity between renders. */
-export function useLoaded<Value>(load: () => Promise<Value>): Loaded<Value> {
-  const [state, setState] = useState<Omit<Loaded<Value>, 'reload'>>({ failure: null });
-  const [attempt, setAttempt] = useState(0);
-
-  useEffect(() => {
-    let wanted = true;
-    load().then(
-      (value) => wanted && setState({ value, failure: null }),
-      (error: unknown) => wanted && setState({ failure: asFailure(error) }),
-    );
-    return () => {
-      wanted = false;
-    };
-  }, [load, attempt]);
-
-  const reload = (): void => {
-    setState({ failure: null });
-    setAttempt(attempt + 1);
-  };
-  return { ...state, reload };
+/** Something that is not saved on the device. It loads again when the app or the server is back. */
+export function useLoaded<Value>(
+  key: readonly string[],
+  load: () => Promise<Value>,
+  enabled = true,
+): Loaded<Value> {
+  const { data, error, refetch } = useQuery({ queryKey: key, queryFn: load, enabled });
+  return { value: error ? undefined : data, failure: useStandingFailure(error), reload: refetch };
 }

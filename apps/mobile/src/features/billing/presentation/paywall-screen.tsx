@@ -2,7 +2,6 @@ import type { Price } from '@cwg/contracts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
-  Action,
   announce,
   LoadingOrFailure,
   Card,
@@ -10,13 +9,14 @@ import {
   Hint,
   Notice,
   Page,
-  FieldError,
+  TaskAction,
   useLoaded,
+  useNow,
   useTask,
 } from '@/components/ui';
-import { useMe } from '@/features/session/application/session';
+import { me } from '@/features/session/application/me';
 import { strings } from '@/localization/strings';
-import { loadPrice, startTrial, subscribe } from '../application/plan';
+import { forecastsLeft, loadPrice, planAt, startTrial, subscribe } from '../application/plan';
 import { RestoreAction } from './restore-action';
 
 const words = strings.paywall;
@@ -33,34 +33,28 @@ interface OfferProps {
 }
 
 function Offer({ label, main, take, thanks }: OfferProps): ReactNode {
-  const task = useTask(async () => {
-    await take();
-    announce(thanks);
-    router.back();
-  });
-  return (
-    <>
-      <Action look={main ? 'main' : 'outline'} label={label} busy={task.busy} onPress={task.run} />
-      <FieldError>{task.failure?.message}</FieldError>
-    </>
-  );
+  const task = useTask(() => take().then(() => announce(thanks)), { next: () => router.back() });
+  return <TaskAction look={main ? 'main' : 'outline'} label={label} task={task} />;
 }
 
 export function PaywallScreen(): ReactNode {
-  const me = useMe((state) => state.me);
-  const price = useLoaded(loadPrice);
-  const canTry = me?.user.trialEligible ?? false;
-  if (me?.user.plan === 'pro') {
+  const now = useNow();
+  const rider = me.use();
+  const price = useLoaded(['price'], loadPrice);
+  const plan = rider && planAt(rider.user, now);
+  const canTry = rider?.user.trialEligible ?? false;
+  if (plan === 'pro') {
     return (
-      <Page>
+      <Page shows={[me]}>
         <Notice>{words.subscribed}</Notice>
       </Page>
     );
   }
 
   return (
-    <Page>
-      {me?.user.plan === 'free' && me.quota.remaining === 0 && <Notice warn>{words.spent}</Notice>}
+    <Page shows={[me]}>
+      {plan === 'trial' && <Notice>{words.trialRunning}</Notice>}
+      {plan === 'free' && forecastsLeft(rider!, now) === 0 && <Notice warn>{words.spent}</Notice>}
       <ThemedText kind="headline" role="heading" aria-level={2}>
         {words.heading}
       </ThemedText>

@@ -1,60 +1,56 @@
-import type { Connection, PlatformList } from '@cwg/contracts';
-import { useState, type ReactNode } from 'react';
+import { needsReconnect, type Connection } from '@cwg/contracts';
+import type { ReactNode } from 'react';
 import {
-  Action,
+  announce,
+  ask,
   Card,
   ThemedText,
   Hint,
   Notice,
-  FieldError,
   Row,
   Tag,
+  TaskAction,
   useTask,
 } from '@/components/ui';
 import { useFigures } from '@/features/preferences/application/preferences';
 import { momentLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
-import { disconnect } from '../application/connections';
+import { disconnect, type Platform } from '../application/connections';
 import { AuthorizeAction } from './authorize-action';
-import { progressLine } from './sync-line';
+import { problemLine, progressLine } from './sync-line';
 
 const words = strings.connections;
 
-type Platform = PlatformList['platforms'][number];
-
-function Disconnect({ platform, name }: Platform): ReactNode {
-  const [asking, setAsking] = useState(false);
-  const keep = useTask(() => disconnect(platform, 'keep'));
-  const drop = useTask(() => disconnect(platform, 'delete'));
-  if (!asking)
-    return <Action look="danger" label={words.disconnect(name)} onPress={() => setAsking(true)} />;
-  return (
-    <>
-      <ThemedText role="alert">{words.question(name)}</ThemedText>
-      <Action
-        look="outline"
-        label={words.keep}
-        busy={keep.busy}
-        disabled={drop.busy}
-        onPress={keep.run}
-      />
-      <Action
-        look="danger"
-        label={words.drop}
-        busy={drop.busy}
-        disabled={keep.busy}
-        onPress={drop.run}
-      />
-      <FieldError>{(keep.failure ?? drop.failure)?.message}</FieldError>
-      <Action look="text" label={strings.common.cancel} onPress={() => setAsking(false)} />
-    </>
-  );
+interface ConnectedProps {
+  entry: Platform;
+  connection: Connection;
 }
 
-function SyncState({ connection, name }: { connection: Connection; name: string }): ReactNode {
+function Disconnect({ entry: { platform, name }, connection }: ConnectedProps): ReactNode {
+  const task = useTask(async () => {
+    // What came from a platform that revoked access is gone already.
+    const routes =
+      connection.status === 'revoked'
+        ? 'keep'
+        : await ask({
+            title: words.question(name),
+            detail: words.questionDetail(name),
+            answers: [
+              { value: 'keep', label: words.keep },
+              { value: 'delete', label: words.drop, destructive: true },
+            ],
+          });
+    if (!routes) return;
+    await disconnect(platform, routes);
+    announce(words.disconnected(name));
+  });
+  return <TaskAction look="danger" label={words.disconnect(name)} task={task} />;
+}
+
+function SyncState({ entry, connection }: ConnectedProps): ReactNode {
   const figures = useFigures();
-  const { status, progress, problem, lastSyncAt } = connection;
-  if (status === 'expired') return <Notice warn>{words.expired(name)}</Notice>;
+  const { progress, lastSyncAt } = connection;
+  const problem = problemLine(connection, entry.name);
   if (progress) return <Hint>{progressLine(progress)}</Hint>;
   return (
     <>
@@ -71,27 +67,29 @@ export function PlatformCard({
   entry: Platform;
   connection?: Connection;
 }): ReactNode {
-  const { platform, name, configured } = entry;
-  const status = connection?.status ?? (configured ? 'revoked' : 'unavailable');
+  const { platform, name, configured, credit } = entry;
+  const status = connection?.status ?? (configured ? 'none' : 'unavailable');
+  const broken = connection && needsReconnect(connection);
   return (
     <Card gap="s">
       <Row spread wrap>
         <ThemedText kind="heading" role="heading" aria-level={2}>
           {name}
         </ThemedText>
-        <Tag warm={status === 'expired'}>{words.statuses[status]}</Tag>
+        <Tag warm={broken}>{words.statuses[status]}</Tag>
       </Row>
-      {connection && <SyncState connection={connection} name={name} />}
+      {connection && <SyncState entry={entry} connection={connection} />}
       {!configured && <Hint>{words.unavailable}</Hint>}
-      {configured && status !== 'connected' && (
+      {configured && (broken ?? true) && (
         <AuthorizeAction
-          look={connection ? 'main' : 'outline'}
-          label={(connection ? words.reconnect : words.connect)(name)}
+          look={broken ? 'main' : 'outline'}
+          label={(broken ? words.reconnect : words.connect)(name)}
           platform={platform}
           purpose="connect"
         />
       )}
-      {connection && <Disconnect {...entry} />}
+      {connection && <Disconnect entry={entry} connection={connection} />}
+      {connection && credit && <Hint>{credit}</Hint>}
     </Card>
   );
 }

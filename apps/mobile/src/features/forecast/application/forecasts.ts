@@ -1,66 +1,81 @@
-import { START_GRACE_MS, type Forecast, type ForecastRequest } from '@cwg/contracts';
-import { randomUUID } from 'expo-crypto';
-import { refreshMe } from '@/features/session/application/session';
-import { asFailure } from '@/infrastructure/failure';
-import { PagedList, usePagedView, type PagedView } from '@/infrastructure/paged-list';
-import { loadForecasts, saveForecasts } from '../data/forecast-cache';
-import {
-  fetchForecast,
-  fetchForecasts,
-  fetchNextRide,
-  requestForecast,
-} from '../data/forecasts-api';
+import { forecastSchema, START_GRACE_MS, type Forecast } from '@cwg/contracts';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { listShelf } from '@/infrastructure/cache';
+import { riderStore } from '@/infrastructure/rider-store';
+import { ServerCopy } from '@/infrastructure/server-copy';
+import { fetchForecastIndex, fetchForecasts, fetchNextRide } from '../data/forecasts-api';
 
-export const forecastList = new PagedList<Forecast>({
-  fetchPage: async (cursor) => {
-    const { forecasts, nextCursor } = await fetchForecasts(cursor);
-    return { items: forecasts, nextCursor };
-  },
-  fetchOne: fetchForecast,
+export { fetchForecast as loadForecast } from '../data/forecasts-api';
+
+const PAGE_SIZE = 20;
+const MAX_SAVED = 100;
+/** With the routes, this stays inside Android's 6 MB and a browser's 5 MB. */
+const MAX_SAVED_CHARS = 3_600_000;
+
+/** How many of the newest forecasts the app holds, and how many the server has. */
+const useExtent = riderStore({ wanted: MAX_SAVED, total: 0 });
+
+/** The latest forecast for the ride that starts soonest. */
+function nextRideOf(forecasts: readonly Forecast[] | null, now: number): Forecast | undefined {
+  return forecasts
+    ?.filter(({ startAt }) => Date.parse(startAt) >= now - START_GRACE_MS)
+    .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt))[0];
+}
+
+/** The server's index says which forecasts exist and how they changed. Only missing ones are fetched. */
+async function loadForecasts(show: (soFar: Forecast[]) => void): Promise<Forecast[]> {
+  const index = await fetchForecastIndex();
+  useExtent.setState({ total: index.length });
+  const held = new Map(forecastList.value?.map((forecast) => [forecast.id, forecast]));
+  const listed = (): Forecast[] =>
+    index.flatMap((entry) => {
+      const forecast = held.get(entry.id);
+      return forecast ? replaceEqualDeep(forecast, { ...forecast, ...entry }) : [];
+    });
+
+  const wanted = index.slice(0, useExtent.getState().wanted);
+  const next = wanted.length < index.length && (await fetchNextRide());
+  if (next && !held.has(next.id)) held.set(next.id, next);
+  for (const [at, { id }] of wanted.entries()) {
+    if (held.has(id)) continue;
+    const missing = wanted.slice(at, at + PAGE_SIZE).filter((entry) => !held.has(entry.id));
+    for (const forecast of await fetchForecasts(missing.length, wanted[at - 1]?.id)) {
+      held.set(forecast.id, forecast);
+    }
+    show(listed());
+  }
+  return listed();
+}
+
+const shelf = listShelf<Forecast>('forecast:', forecastSchema, ({ id }) => id, MAX_SAVED_CHARS);
+
+/** The next ride comes first, so that it is the last to lose its place. */
+function save(forecasts: Forecast[]): void {
+  const next = nextRideOf(forecasts, Date.now());
+  shelf.write([...new Set([...(next ? [next] : []), ...forecasts.slice(0, MAX_SAVED)])]);
+}
+
+/** Newest first. */
+export const forecastList: ServerCopy<Forecast[]> = new ServerCopy({
+  name: 'forecasts',
+  shelf: { ...shelf, write: save },
   load: loadForecasts,
-  save: saveForecasts,
 });
 
-export function useForecasts(): PagedView<Forecast> {
-  return usePagedView(forecastList);
+export function useHasOlderForecasts(): boolean {
+  const held = forecastList.use((forecasts) => forecasts?.length ?? Infinity);
+  return useExtent(({ total }) => total) > held;
+}
+
+export async function loadOlderForecasts(): Promise<void> {
+  useExtent.setState({ wanted: Math.max(MAX_SAVED, forecastList.value?.length ?? 0) + PAGE_SIZE });
+  await forecastList.reread();
 }
 
 export function useLastForecast(routeId: string): Forecast | undefined {
-  return forecastList.useState(({ items }) => items?.find((one) => one.routeId === routeId));
+  return forecastList.use((forecasts) => forecasts?.find((one) => one.routeId === routeId));
 }
 
-/** The latest forecast for the ride that starts soonest. */
 export function useNextRide(now: number): Forecast | undefined {
-  return forecastList.useState(
-    ({ items }) =>
-      items
-        ?.filter(({ startAt }) => Date.parse(startAt) >= now - START_GRACE_MS)
-        .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt))[0],
-  );
-}
-
-export async function refreshNextRide(): Promise<void> {
-  // Home's list of routes reports a failure; the saved next ride stays on screen.
-  const next = await fetchNextRide().catch(() => null);
-  if (next) forecastList.put([next]);
-}
-
-/** The last request that got no forecast back. Sending it again must not spend a second unit. */
-let unanswered: { request: string; key: string } | null = null;
-
-export async function runForecast(request: ForecastRequest): Promise<Forecast | 'quota-spent'> {
-  const text = JSON.stringify(request);
-  if (unanswered?.request !== text) unanswered = { request: text, key: randomUUID() };
-  try {
-    const forecast = await requestForecast(request, unanswered.key);
-    unanswered = null;
-    forecastList.put([forecast]);
-    // The cached count must be right even if the network goes before Home is next shown.
-    setTimeout(refreshMe);
-    return forecast;
-  } catch (error) {
-    if (asFailure(error).code !== 'quota_exceeded') throw error;
-    await refreshMe();
-    return 'quota-spent';
-  }
+  return forecastList.use((forecasts) => nextRideOf(forecasts, now));
 }

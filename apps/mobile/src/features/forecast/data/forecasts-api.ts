@@ -1,9 +1,10 @@
 import {
+  forecastIndexSchema,
   forecastPageSchema,
   forecastSchema,
   nextRideSchema,
   type Forecast,
-  type ForecastPage,
+  type ForecastIndex,
   type ForecastRequest,
 } from '@cwg/contracts';
 import { fetchAs } from '@/infrastructure/http';
@@ -13,8 +14,14 @@ export function requestForecast(data: ForecastRequest, idempotencyKey: string): 
   return fetchAs(forecastSchema, { method: 'post', url: '/forecasts', headers, data });
 }
 
-export function fetchForecasts(cursor?: string): Promise<ForecastPage> {
-  return fetchAs(forecastPageSchema, { url: '/forecasts', params: { cursor } });
+export async function fetchForecastIndex(): Promise<ForecastIndex['forecasts']> {
+  return (await fetchAs(forecastIndexSchema, { url: '/forecasts/index' })).forecasts;
+}
+
+/** The newest that are older than the one whose id is `cursor`. */
+export async function fetchForecasts(limit: number, cursor?: string): Promise<Forecast[]> {
+  const params = { limit, cursor };
+  return (await fetchAs(forecastPageSchema, { url: '/forecasts', params })).forecasts;
 }
 
 export function fetchForecast(id: string): Promise<Forecast> {

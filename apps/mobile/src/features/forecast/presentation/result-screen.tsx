@@ -1,13 +1,25 @@
 import { isStale, type Forecast } from '@cwg/contracts';
 import { router, Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { BelowTheFold, Hint, ItemPage, Notice, Page, Row, Tag, useNow } from '@/components/ui';
+import {
+  BelowTheFold,
+  Hint,
+  ItemPage,
+  Notice,
+  Page,
+  Row,
+  Tag,
+  useNow,
+  useSpoken,
+} from '@/components/ui';
+import { RouteCredit } from '@/features/connections/presentation/platform-credit';
 import { useFigures } from '@/features/preferences/application/preferences';
 import { momentLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
-import { forecastList } from '../application/forecasts';
+import { forecastList, loadForecast } from '../application/forecasts';
 import { ResultTabs } from './result-tabs';
 import { rideLine } from './ride-points';
+import { outfitAtStart } from './wear/headline';
 
 const words = strings.result;
 
@@ -16,6 +28,7 @@ function Result({ forecast }: { forecast: Forecast }): ReactNode {
   const stale = isStale(forecast.fetchedAt, useNow());
   // The stack knows the name already, unless a link led here.
   const [title] = useState({ title: forecast.routeName });
+  useSpoken(outfitAtStart(forecast.recommendation).title);
   const { source, issuedAt } = forecast.weather;
   const planAgain = {
     label: words.planAgain,
@@ -23,7 +36,7 @@ function Result({ forecast }: { forecast: Forecast }): ReactNode {
   };
 
   return (
-    <Page>
+    <Page shows={[forecastList]}>
       <Row spread wrap gap="xs">
         <Hint>{rideLine(forecast, figures)}</Hint>
         {source !== 'files' && <Tag warm>{words.sources[source]}</Tag>}
@@ -32,6 +45,7 @@ function Result({ forecast }: { forecast: Forecast }): ReactNode {
       <ResultTabs forecast={forecast} figures={figures} />
       <Hint>{issuedAt ? words.modelRun(momentLabel(issuedAt, figures)) : words.madeUp}</Hint>
       <BelowTheFold>
+        <RouteCredit routeId={forecast.routeId} />
         <Stack.Screen options={title} />
       </BelowTheFold>
     </Page>
@@ -44,6 +58,7 @@ export function ResultScreen({ id }: { id: string }): ReactNode {
       key={id}
       list={forecastList}
       id={id}
+      load={loadForecast}
       render={(forecast) => <Result forecast={forecast} />}
     />
   );

@@ -1,34 +1,27 @@
-import type { Forecast } from '@cwg/contracts';
+import type { Forecast, Pattern } from '@cwg/contracts';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { Card, Choice, Column, ThemedText, ListPage, MoreAction, Overline } from '@/components/ui';
 import {
-  LoadingOrFailure,
-  Card,
-  Choice,
-  Column,
-  ThemedText,
-  ListPage,
-  MoreAction,
-  Overline,
-  LoadFailure,
-} from '@/components/ui';
-import { forecastList, useForecasts } from '@/features/forecast/application/forecasts';
+  forecastList,
+  loadOlderForecasts,
+  useHasOlderForecasts,
+} from '@/features/forecast/application/forecasts';
 import { ForecastRow } from '@/features/forecast/presentation/forecast-row';
 import { dayLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
-import { useWhenShown } from '@/navigation/use-when-shown';
 import { space } from '@/theme/theme';
-import { latestPerRoute } from '../application/patterns';
+import { patternList, patternRows } from '../application/patterns';
 import { PatternCard } from './pattern-card';
 
 const words = strings.history;
-const refresh = (): Promise<void> => forecastList.refresh();
 
 export function HistoryScreen(): ReactNode {
-  const { items, failure, hasMore } = useForecasts();
   const [view, setView] = useState<keyof typeof words.tabs>('forecasts');
-  useWhenShown(refresh);
+  const loaded = forecastList.use();
+  const forecasts = loaded ?? [];
+  const patterns = patternList.use() ?? [];
+  const hasOlder = useHasOlderForecasts();
 
-  const forecasts = items ?? [];
   const renderForecast = (forecast: Forecast, index: number): ReactElement => {
     const day = dayLabel(forecast.createdAt);
     const opensDay = index === 0 || day !== dayLabel(forecasts[index - 1]!.createdAt);
@@ -39,26 +32,22 @@ export function HistoryScreen(): ReactNode {
       </Column>
     );
   };
+  const onPatterns = view === 'patterns' && forecasts.length > 0;
 
   return (
-    <ListPage
+    <ListPage<Forecast | (Pattern & { id: string })>
       title={words.title}
-      items={view === 'forecasts' ? forecasts : latestPerRoute(forecasts)}
-      renderItem={
-        view === 'forecasts' ? renderForecast : (latest) => <PatternCard latest={latest} />
+      shows={[onPatterns ? patternList : forecastList]}
+      items={onPatterns ? patternRows(patterns, forecasts) : forecasts}
+      renderItem={(item, index) =>
+        'topItems' in item ? <PatternCard pattern={item} /> : renderForecast(item, index)
       }
-      onRefresh={refresh}
-      end={hasMore && <MoreAction load={() => forecastList.showMore()} />}
+      end={!onPatterns && hasOlder && <MoreAction load={loadOlderForecasts} />}
     >
-      {items ? (
-        <LoadFailure failure={failure} showingSaved onRetry={refresh} />
-      ) : (
-        <LoadingOrFailure failure={failure} onRetry={refresh} />
-      )}
       {forecasts.length > 0 && (
         <Choice tabs label={words.views} options={words.tabs} value={view} onChange={setView} />
       )}
-      {items?.length === 0 && (
+      {loaded?.length === 0 && (
         <Card>
           <ThemedText kind="heading">{words.empty}</ThemedText>
           <ThemedText tone="quiet">{words.emptyDetail}</ThemedText>

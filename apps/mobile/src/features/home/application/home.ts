@@ -1,27 +1,20 @@
 import type { Me } from '@cwg/contracts';
-import { loadConnections, sync } from '@/features/connections/application/connections';
-import { forecastList, refreshNextRide } from '@/features/forecast/application/forecasts';
+import { forecastsLeft, planAt } from '@/features/billing/application/plan';
+import { connections, sync } from '@/features/connections/application/connections';
+import { forecastList } from '@/features/forecast/application/forecasts';
 import { routeList } from '@/features/routes/application/routes';
-import { refreshMe } from '@/features/session/application/session';
+import { me } from '@/features/session/application/me';
+import { refreshAll } from '@/infrastructure/server-copy';
 import { strings } from '@/localization/strings';
 
-export function refreshHome(): Promise<unknown> {
-  return Promise.all([refreshMe(), routeList.refresh(), refreshNextRide()]);
-}
+export const ON_HOME = [routeList, me, forecastList, connections] as const;
 
 export function pullToRefresh(): Promise<unknown> {
-  return Promise.all([refreshHome(), sync({ ifDue: false })]);
+  return Promise.all([sync({ ifDue: false }), refreshAll([routeList, me, forecastList])]);
 }
 
-/** At launch or sign-in: what is saved shows first, and recent forecasts are saved for offline. */
-export async function startUp(): Promise<void> {
-  await Promise.all([routeList.restore(), forecastList.restore(), loadConnections()]);
-  await Promise.all([forecastList.refresh(), sync({ ifDue: true })]);
-}
-
-/** A cached count still refills on Monday. */
-export function quotaLine({ user, quota }: Me, now: number): string {
-  if (user.plan !== 'free') return strings.home.unlimited[user.plan];
-  const refilled = now >= Date.parse(quota.resetsAt);
-  return strings.home.quota(refilled ? quota.limit : quota.remaining, quota.limit);
+export function quotaLine(rider: Me, now: number): string {
+  const plan = planAt(rider.user, now);
+  if (plan !== 'free') return strings.home.unlimited[plan];
+  return strings.home.quota(forecastsLeft(rider, now), rider.quota.limit);
 }

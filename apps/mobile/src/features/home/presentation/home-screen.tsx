@@ -1,80 +1,63 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import {
-  Action,
-  LoadingOrFailure,
-  Card,
-  ThemedText,
-  ListPage,
-  MoreAction,
-  Notice,
-  Overline,
-  Row,
-  Section,
-  LoadFailure,
-  useNow,
-} from '@/components/ui';
+import { Action, Card, ThemedText, ListPage, Notice, Overline, Row, useNow } from '@/components/ui';
+import { connections, isSyncing } from '@/features/connections/application/connections';
+import { PlatformCredits } from '@/features/connections/presentation/platform-credit';
 import { SyncNotices } from '@/features/connections/presentation/sync-notices';
-import { useNextRide } from '@/features/forecast/application/forecasts';
-import { ForecastRow } from '@/features/forecast/presentation/forecast-row';
-import { routeList, useRoutes } from '@/features/routes/application/routes';
+import { YourRides } from '@/features/forecast/presentation/your-rides';
+import { routeList } from '@/features/routes/application/routes';
 import { RouteRow } from '@/features/routes/presentation/route-row';
 import { SampleRouteAction } from '@/features/routes/presentation/sample-route-action';
-import { useMe } from '@/features/session/application/session';
+import { me } from '@/features/session/application/me';
 import { strings } from '@/localization/strings';
-import { useWhenShown } from '@/navigation/use-when-shown';
-import { pullToRefresh, quotaLine, refreshHome } from '../application/home';
+import { ON_HOME, pullToRefresh, quotaLine } from '../application/home';
 
 const words = strings.home;
 const toImport = (): void => router.push('/import');
 const toConnections = (): void => router.push('/connections');
 
 function NoRoutes(): ReactNode {
+  const overview = connections.use();
+  const connected = Boolean(overview?.connections.length);
+  const heading = isSyncing(overview) ? words.syncing : connected ? words.noneSynced : words.empty;
   return (
     <Card>
-      <ThemedText kind="heading">{words.empty}</ThemedText>
-      <ThemedText tone="quiet">{words.emptyDetail}</ThemedText>
+      <ThemedText kind="heading">{heading}</ThemedText>
+      <ThemedText tone="quiet">{connected ? words.noneSyncedDetail : words.emptyDetail}</ThemedText>
       <Action label={words.import} onPress={toImport} />
-      <Action look="outline" label={words.connect} onPress={toConnections} />
+      <Action
+        look="outline"
+        label={connected ? strings.connections.title : words.connect}
+        onPress={toConnections}
+      />
       <SampleRouteAction onAdded={({ id }) => router.push(`/plan/${id}`)} />
     </Card>
   );
 }
 
-function Overview(): ReactNode {
+function QuotaBanner(): ReactNode {
   const now = useNow();
-  const me = useMe((state) => state.me);
-  const nextRide = useNextRide(now);
-  return (
-    <>
-      {me && <Notice>{quotaLine(me, now)}</Notice>}
-      <SyncNotices />
-      {nextRide && (
-        <Section title={words.nextRide}>
-          <ForecastRow forecast={nextRide} />
-        </Section>
-      )}
-    </>
-  );
+  const line = me.use((rider) => rider && quotaLine(rider, now));
+  return line && <Notice>{line}</Notice>;
 }
 
 export function HomeScreen(): ReactNode {
-  const { items, failure, hasMore } = useRoutes();
-  useWhenShown(refreshHome);
+  const routes = routeList.use();
 
   return (
     <ListPage
       title={words.title}
-      items={items ?? []}
+      shows={ON_HOME}
+      items={routes ?? []}
       renderItem={(route) => <RouteRow route={route} />}
-      onRefresh={pullToRefresh}
-      end={hasMore && <MoreAction load={() => routeList.showMore()} />}
+      onPull={pullToRefresh}
+      end={<PlatformCredits of={routes?.map(({ platform }) => platform) ?? []} />}
     >
-      {items && <LoadFailure failure={failure} showingSaved onRetry={refreshHome} />}
-      <Overview />
-      {!items && <LoadingOrFailure failure={failure} onRetry={refreshHome} />}
-      {items?.length === 0 && <NoRoutes />}
-      {items && items.length > 0 && (
+      <QuotaBanner />
+      <SyncNotices />
+      <YourRides />
+      {routes?.length === 0 && <NoRoutes />}
+      {routes && routes.length > 0 && (
         <>
           <Row wrap>
             <Action grow look="outline" label={words.importShort} onPress={toImport} />

@@ -1,42 +1,49 @@
 import { Figures } from '@cwg/advice';
-import { DEFAULT_PREFERENCES, type Preferences } from '@cwg/contracts';
+import {
+  DEFAULT_PREFERENCES,
+  patchedPreferences,
+  type Preferences,
+  type PreferencesPatch,
+} from '@cwg/contracts';
 import { getCalendars } from 'expo-localization';
 import moment from 'moment';
 import { useMemo } from 'react';
-import { changeMe, useMe } from '@/features/session/application/session';
-import { asFailure } from '@/infrastructure/failure';
+import { changeMe, me } from '@/features/session/application/me';
+import { asFailure, type Failure } from '@/infrastructure/failure';
 import { riderStore } from '@/infrastructure/rider-store';
 import { savePreferences } from '../data/preferences-api';
 
-/** Changes that show at once and are still on their way to the server. */
-const useUnsaved = riderStore<{ patch: Partial<Preferences> | null }>({ patch: null });
-let saving = false;
+/** Changes that show at once and are still on their way to the server, oldest first. */
+const useUnsaved = riderStore<{ patches: PreferencesPatch[] }>({ patches: [] });
+let saving = Promise.resolve();
 
 export function usePreferences(): Preferences {
-  const saved = useMe(({ me }) => me?.preferences) ?? DEFAULT_PREFERENCES;
-  const { patch } = useUnsaved();
-  return useMemo(() => ({ ...saved, ...patch }), [saved, patch]);
+  const saved = me.use((rider) => rider?.preferences) ?? DEFAULT_PREFERENCES;
+  const { patches } = useUnsaved();
+  return useMemo(() => patches.reduce<Preferences>(patchedPreferences, saved), [saved, patches]);
 }
 
-/** Saves one call at a time, so that quick taps arrive in order. A failure undoes them all. */
-export async function changePreferences(
-  change: Partial<Preferences>,
-  onFailure: (message: string) => void,
-): Promise<void> {
-  useUnsaved.setState(({ patch }) => ({ patch: { ...patch, ...change } }));
-  if (saving) return;
-  saving = true;
-  try {
-    let sent;
-    do {
-      sent = useUnsaved.getState().patch ?? {};
-      changeMe({ preferences: await savePreferences(sent) });
-    } while (sent !== useUnsaved.getState().patch);
-  } catch (error) {
-    onFailure(asFailure(error).message);
-  }
-  saving = false;
-  useUnsaved.setState({ patch: null });
+/** Saves one call at a time, so that quick taps arrive in order. A failure undoes all that wait. */
+export function changePreferences(
+  patch: PreferencesPatch,
+  onFailure: (failure: Failure) => void,
+): void {
+  useUnsaved.setState(({ patches }) => ({ patches: [...patches, patch] }));
+  saving = saving.then(async () => {
+    if (!useUnsaved.getState().patches.includes(patch)) return;
+    try {
+      changeMe({ preferences: await savePreferences(patch) });
+      useUnsaved.setState(({ patches }) => ({ patches: patches.slice(1) }));
+    } catch (error) {
+      useUnsaved.setState({ patches: [] });
+      onFailure(asFailure(error));
+    }
+  });
+}
+
+/** Settles once no change is on its way, so that advice follows what the rider last saw. */
+export function preferencesSaved(): Promise<void> {
+  return saving;
 }
 
 const deviceClock24 = getCalendars()[0].uses24hourClock;
@@ -44,8 +51,9 @@ const deviceClock24 = getCalendars()[0].uses24hourClock;
 /** Figures in the rider's units and on the device's clock. */
 export function useFigures(startAt?: string): Figures {
   // Every row of a list calls this, so it follows the units and nothing else.
-  const saved = useMe(({ me }) => me?.preferences.units) ?? DEFAULT_PREFERENCES.units;
-  const units = useUnsaved(({ patch }) => patch?.units) ?? saved;
+  const saved = me.use((rider) => rider?.preferences.units) ?? DEFAULT_PREFERENCES.units;
+  const units =
+    useUnsaved(({ patches }) => patches.findLast((patch) => patch.units)?.units) ?? saved;
   return useMemo(() => {
     const clock24 = deviceClock24 ?? units === 'metric';
     return new Figures({

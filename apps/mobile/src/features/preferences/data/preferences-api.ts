@@ -1,6 +1,6 @@
-import { preferencesSchema, type Preferences } from '@cwg/contracts';
+import { preferencesSchema, type Preferences, type PreferencesPatch } from '@cwg/contracts';
 import { fetchAs } from '@/infrastructure/http';
 
-export function savePreferences(data: Partial<Preferences>): Promise<Preferences> {
+export function savePreferences(data: PreferencesPatch): Promise<Preferences> {
   return fetchAs(preferencesSchema, { method: 'patch', url: '/preferences', data });
 }

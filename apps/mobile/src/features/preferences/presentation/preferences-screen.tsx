@@ -1,9 +1,8 @@
 import { SPEED_FIELD } from '@cwg/advice';
-import { effortSchema, GARMENTS, type Preferences } from '@cwg/contracts';
+import { effortSchema, GARMENTS, type PreferencesPatch } from '@cwg/contracts';
 import type { ReactNode } from 'react';
 import {
   announce,
-  LoadingOrFailure,
   Card,
   CheckRow,
   Choice,
@@ -12,28 +11,27 @@ import {
   Page,
   RowsCard,
   Section,
-  LoadFailure,
 } from '@/components/ui';
-import { useConnections } from '@/features/connections/application/connections';
-import { refreshMe, useMe } from '@/features/session/application/session';
+import { SyncedSpeed } from '@/features/connections/presentation/synced-speed';
+import { me } from '@/features/session/application/me';
 import { garmentLabel } from '@/localization/garments';
 import { strings } from '@/localization/strings';
-import { useWhenShown } from '@/navigation/use-when-shown';
 import { changePreferences, useFigures, usePreferences } from '../application/preferences';
 import { SpeedRow } from './speed-row';
 
 const words = strings.preferences;
 const OFFSETS_C = { cold: -3, neutral: 0, warm: 3 } as const;
 
-function change(patch: Partial<Preferences>): void {
-  void changePreferences(patch, (reason) => announce(words.notSaved(reason)));
+function change(patch: PreferencesPatch): void {
+  changePreferences(patch, ({ unanswered, message }) =>
+    announce((unanswered ? words.maybeNotSaved : words.notSaved)(message)),
+  );
 }
 
 function PreferencesForm(): ReactNode {
   const preferences = usePreferences();
   const { comfortOffsetC, units, ownedItems } = preferences;
   const figures = useFigures();
-  const syncedKmh = useConnections(({ overview }) => overview?.averageSpeedKmh);
 
   return (
     <>
@@ -58,7 +56,7 @@ function PreferencesForm(): ReactNode {
             />
           ))}
         </Card>
-        {syncedKmh ? <Hint>{words.syncedSpeed(figures.of('speed', syncedKmh))}</Hint> : null}
+        <SyncedSpeed />
       </Section>
       <Section title={words.units}>
         <Choice
@@ -77,13 +75,7 @@ function PreferencesForm(): ReactNode {
               lead={<GarmentGlyph garment={garment} size={28} />}
               label={garmentLabel(garment)}
               on={ownedItems.includes(garment)}
-              onChange={(owned) =>
-                change({
-                  ownedItems: GARMENTS.filter((one) =>
-                    one === garment ? owned : ownedItems.includes(one),
-                  ),
-                })
-              }
+              onChange={(owned) => change({ [owned ? 'addItems' : 'removeItems']: [garment] })}
             />
           ))}
         </RowsCard>
@@ -93,12 +85,10 @@ function PreferencesForm(): ReactNode {
 }
 
 export function PreferencesScreen(): ReactNode {
-  const { me, failure } = useMe();
-  useWhenShown(refreshMe);
+  const loaded = me.use((rider) => rider !== null);
   return (
-    <Page title={words.title}>
-      {me && <LoadFailure failure={failure} showingSaved onRetry={refreshMe} />}
-      {me ? <PreferencesForm /> : <LoadingOrFailure failure={failure} onRetry={refreshMe} />}
+    <Page title={words.title} shows={[me]}>
+      {loaded && <PreferencesForm />}
     </Page>
   );
 }

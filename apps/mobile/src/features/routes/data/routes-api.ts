@@ -4,16 +4,15 @@ import {
   routeSchema,
   type Course,
   type Route,
-  type RoutePage,
 } from '@cwg/contracts';
 import { fetchAs, send, TIMEOUT_MS } from '@/infrastructure/http';
+import type { PickedFile } from './picked-file';
 
-const PAGE_SIZE = 50;
 /** An upload gets the usual time for its answer, plus what a slow line needs to carry it. */
 const SLOW_BYTES_PER_MS = 100;
 
-export function fetchRoutes(cursor?: string): Promise<RoutePage> {
-  return fetchAs(routePageSchema, { url: '/routes', params: { limit: PAGE_SIZE, cursor } });
+export async function fetchRoutes(): Promise<Route[]> {
+  return (await fetchAs(routePageSchema, { url: '/routes' })).routes;
 }
 
 export function fetchRoute(id: string): Promise<Route> {
@@ -27,14 +26,14 @@ export function fetchCourse(id: string): Promise<Course> {
   return fetchAs(courseSchema, { url: `/routes/${encodeURIComponent(id)}/course` });
 }
 
-export function uploadRoute(fileName: string, data: ArrayBuffer): Promise<Route> {
+export function uploadRoute({ name, size, body }: PickedFile): Promise<Route> {
   return fetchAs(routeSchema, {
     method: 'post',
     url: '/routes',
-    params: { fileName },
+    params: { fileName: name },
     headers: { 'Content-Type': 'application/gpx+xml' },
-    timeout: TIMEOUT_MS + Math.floor(data.byteLength / SLOW_BYTES_PER_MS),
-    data,
+    timeout: TIMEOUT_MS + Math.floor(size / SLOW_BYTES_PER_MS),
+    ...body,
   });
 }
 

@@ -1,28 +1,34 @@
 import type { Route } from '@cwg/contracts';
-import type { DocumentPickerAsset } from 'expo-document-picker';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
-import { Action, Card, ThemedText, Notice, Page, useTask } from '@/components/ui';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Action, Card, FailureNotice, ThemedText, Page, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
-import { importFile, pickFile } from '../application/routes';
+import {
+  chooseFile,
+  discardPickedFiles,
+  importFile,
+  type PickedFile,
+} from '../application/importing';
 import { SampleRouteAction } from './sample-route-action';
 
 const words = strings.importRoute;
-/** The file's own faults, which sending it again cannot mend. */
-const FINAL = ['invalid', 'too_large'];
 
 function plan({ id }: Route): void {
   router.replace(`/plan/${id}`);
 }
 
 export function ImportScreen(): ReactNode {
-  const [file, setFile] = useState<DocumentPickerAsset>();
-  const { run, busy, failure } = useTask(async (again?: DocumentPickerAsset) => {
-    const chosen = again ?? (await pickFile());
-    setFile(chosen);
-    if (chosen) plan(await importFile(chosen));
-  });
-  const retry = { label: strings.common.retry, onPress: () => run(file) };
+  const [file, setFile] = useState<PickedFile>();
+  const { run, busy, failure } = useTask(
+    async (again?: PickedFile) => {
+      setFile(again);
+      const chosen = again ?? (await chooseFile());
+      setFile(chosen);
+      return chosen && importFile(chosen);
+    },
+    { next: (route) => route && plan(route), late: (route) => route && words.late(route.name) },
+  );
+  useEffect(() => discardPickedFiles, []);
 
   return (
     <Page>
@@ -31,11 +37,7 @@ export function ImportScreen(): ReactNode {
         <ThemedText tone="quiet">{words.detail}</ThemedText>
         <Action label={words.choose} busy={busy} onPress={run} />
         {file && <ThemedText kind="smallStrong">{file.name}</ThemedText>}
-        {failure && (
-          <Notice warn action={FINAL.includes(failure.code) ? undefined : retry}>
-            {failure.message}
-          </Notice>
-        )}
+        <FailureNotice failure={failure} onRetry={() => run(file)} />
       </Card>
       <SampleRouteAction onAdded={plan} />
     </Page>

@@ -2,14 +2,14 @@ import type { Route } from '@cwg/contracts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Column, ThemedText, fill, Hint, Row, RowsCard, Tag, TapRow } from '@/components/ui';
-import { usePlatformName } from '@/features/connections/application/connections';
+import { usePlatform } from '@/features/connections/application/connections';
 import { useFigures } from '@/features/preferences/application/preferences';
 import { strings } from '@/localization/strings';
 import { routeFacts } from './route-facts';
 
 export function RouteRow({ route }: { route: Route }): ReactNode {
   const figures = useFigures();
-  const platform = usePlatformName(route.platform);
+  const platform = usePlatform(route.platform)?.name ?? route.platform;
   return (
     <RowsCard>
       <TapRow onPress={() => router.push(`/plan/${route.id}`)}>

@@ -1,19 +1,16 @@
 import type { Route } from '@cwg/contracts';
 import type { ReactNode } from 'react';
-import { Action, FieldError, useTask } from '@/components/ui';
-import { useMe } from '@/features/session/application/session';
+import { TaskAction, useTask } from '@/components/ui';
+import { me } from '@/features/session/application/me';
 import { strings } from '@/localization/strings';
-import { addSampleRoute } from '../application/routes';
+import { addSampleRoute } from '../application/importing';
 
 /** Only the demo has a sample route. */
 export function SampleRouteAction({ onAdded }: { onAdded(route: Route): void }): ReactNode {
-  const demo = useMe(({ me }) => me?.demo);
-  const task = useTask(async () => onAdded(await addSampleRoute()));
-  if (!demo) return null;
-  return (
-    <>
-      <Action look="text" label={strings.home.sample} busy={task.busy} onPress={task.run} />
-      <FieldError>{task.failure?.message}</FieldError>
-    </>
-  );
+  const demo = me.use((rider) => rider?.demo);
+  const task = useTask(addSampleRoute, {
+    next: onAdded,
+    late: ({ name }) => strings.importRoute.late(name),
+  });
+  return demo && <TaskAction look="text" label={strings.home.sample} task={task} />;
 }

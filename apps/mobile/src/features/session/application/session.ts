@@ -1,68 +1,65 @@
-import { meSchema, type Credentials, type Me } from '@cwg/contracts';
+import type { Credentials } from '@cwg/contracts';
 import { create } from 'zustand';
-import { readCached, writeCached } from '@/infrastructure/cache';
-import type { Failure } from '@/infrastructure/failure';
+import { deviceId } from '@/infrastructure/device';
+import { asFailure } from '@/infrastructure/failure';
 import { authorizeCalls } from '@/infrastructure/http';
-import { forgetRider, recordFailure, riderStore } from '@/infrastructure/rider-store';
+import { forgetRider } from '@/infrastructure/rider-store';
 import { secretStorage } from '@/infrastructure/secret-storage';
-import { fetchMe, requestDeletion, requestToken, revokeToken } from '../data/session-api';
+import { requestDeletion, requestToken, revokeToken } from '../data/session-api';
+import { me } from './me';
+import { revokeLater } from './revocations';
 
 const TOKEN_KEY = 'cwg.token';
 
-export const useSession = create<{ status: 'starting' | 'signed-out' | 'signed-in' }>(() => ({
-  status: 'starting',
-}));
-
-export const useMe = riderStore<{ me: Me | null; failure: Failure | null }>({
-  me: null,
-  failure: null,
-});
-
-/** Counts changes to `me`, so that a slow refresh cannot undo a newer one. */
-let revision = 0;
-
-export function changeMe(change: Partial<Me>): void {
-  const { me } = useMe.getState();
-  if (me) keepMe({ ...me, ...change });
+interface Session {
+  status: 'starting' | 'signed-out' | 'signed-in';
+  token?: string;
+  /** Why the last session ended, unless the rider signed out. */
+  ending?: 'revoked' | 'deleted';
+  /** The account whose deletion was asked for, and not answered. */
+  deleting?: string;
 }
 
-function keepMe(me: Me): void {
-  revision++;
-  useMe.setState({ me, failure: null });
-  void writeCached('me', me);
-}
+export const useSession = create<Session>(() => ({ status: 'starting' }));
 
-export async function refreshMe(): Promise<void> {
-  const askedAt = revision;
-  try {
-    const me = await fetchMe();
-    if (askedAt === revision) keepMe(me);
-    else await refreshMe();
-  } catch (error) {
-    recordFailure(useMe, error);
-  }
-}
-
-async function endSession(): Promise<void> {
-  authorizeCalls(null);
-  useSession.setState({ status: 'signed-out' });
+/** Leaves alone a session that has begun since `token` was in use. */
+async function endSession(token: string, ending?: Session['ending']): Promise<void> {
+  if ((useSession.getState().token ?? token) !== token) return;
+  authorizeCalls({ token: null });
+  useSession.setState({ status: 'signed-out', ending }, true);
   await Promise.all([forgetRider(), secretStorage.removeItem(TOKEN_KEY).catch(() => undefined)]);
 }
 
+async function endRevokedSession(token: string): Promise<void> {
+  const { deleting } = useSession.getState();
+  // With a dead token the call deletes nothing, and succeeds only if the account is gone.
+  const deleted =
+    deleting &&
+    (await requestDeletion(deleting, token).then(
+      () => true,
+      () => false,
+    ));
+  await endSession(token, deleted ? 'deleted' : 'revoked');
+}
+
 function enter(token: string): void {
-  authorizeCalls({ token, onRevoked: () => void endSession() });
-  useSession.setState({ status: 'signed-in' });
+  authorizeCalls({ token, onRevoked: () => void endRevokedSession(token) });
+  useSession.setState({ status: 'signed-in', token }, true);
 }
 
 /** Needs no network: only the server's own refusal of the token signs a rider out. */
 export async function restoreSession(): Promise<void> {
   const token = await secretStorage.getItem(TOKEN_KEY).catch(() => null);
-  if (!token) return useSession.setState({ status: 'signed-out' });
-  useMe.setState({ me: (await readCached('me', meSchema)) ?? null });
-  enter(token);
+  // Puts the id back wherever it is missing, before a reinstall can lose its only copy.
+  if (token) await deviceId();
+  if (token) enter(token);
+  else useSession.setState({ status: 'signed-out' }, true);
 }
 
 export async function beginSession(token: string): Promise<void> {
+  const replaced = useSession.getState().token;
+  if (replaced) await revokeLater(replaced);
+  authorizeCalls({ token: null });
   await forgetRider();
   // With storage full the rider stays signed in only until the app closes.
   await secretStorage.setItem(TOKEN_KEY, token).catch(() => undefined);
@@ -73,13 +70,29 @@ export async function signIn(credentials: Credentials): Promise<void> {
   await beginSession(await requestToken(credentials));
 }
 
-/** Offline, the token cannot be revoked, but it still leaves this device. */
-export async function signOut(): Promise<void> {
-  await revokeToken().catch(() => undefined);
-  await endSession();
+/** `anyway` is asked when the server cannot be told, since there is then no signing back in. */
+export async function signOut(anyway: () => Promise<unknown>): Promise<void> {
+  const token = useSession.getState().token!;
+  const revoked = await revokeToken(token).then(
+    () => true,
+    () => false,
+  );
+  if (!revoked) {
+    if (!(await anyway())) return;
+    await revokeLater(token);
+  }
+  await endSession(token);
 }
 
 export async function deleteAccount(): Promise<void> {
-  await requestDeletion();
-  await endSession();
+  const token = useSession.getState().token!;
+  const { user } = me.value ?? (await me.reread());
+  useSession.setState({ deleting: user.id });
+  try {
+    await requestDeletion(user.id, token);
+  } catch (error) {
+    if (asFailure(error).code === 'unauthorized') await endSession(token, 'revoked');
+    throw error;
+  }
+  await endSession(token, 'deleted');
 }

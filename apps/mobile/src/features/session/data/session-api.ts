@@ -1,5 +1,6 @@
 import { meSchema, signInResponseSchema, type Credentials, type Me } from '@cwg/contracts';
 import { describeDevice, deviceTimeZone } from '@/infrastructure/device';
+import { ignoring } from '@/infrastructure/failure';
 import { fetchAs, send } from '@/infrastructure/http';
 
 export async function requestToken(credentials: Credentials): Promise<string> {
@@ -17,10 +18,11 @@ export async function fetchMe(): Promise<Me> {
   return me;
 }
 
-export function revokeToken(): Promise<unknown> {
-  return send({ method: 'post', url: '/auth/signout' });
+export async function revokeToken(token: string): Promise<void> {
+  await send({ method: 'post', url: '/auth/signout' }, { token }).catch(ignoring('unauthorized'));
 }
 
-export function requestDeletion(): Promise<unknown> {
-  return send({ method: 'delete', url: '/account' });
+/** Also succeeds when the account is gone already, and its token with it. */
+export async function requestDeletion(userId: string, token: string): Promise<void> {
+  await send({ method: 'delete', url: '/account', params: { userId } }, { token });
 }

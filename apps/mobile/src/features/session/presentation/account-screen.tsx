@@ -1,60 +1,56 @@
 import type { User } from '@cwg/contracts';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import {
-  Action,
-  LoadingOrFailure,
-  Card,
-  ThemedText,
-  Overline,
-  Page,
-  LoadFailure,
-  useTask,
-} from '@/components/ui';
+import { Action, ask, Card, ThemedText, Overline, Page, useNow, useTask } from '@/components/ui';
+import { planAt } from '@/features/billing/application/plan';
 import { RestoreAction } from '@/features/billing/presentation/restore-action';
 import { dateLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
-import { useWhenShown } from '@/navigation/use-when-shown';
-import { refreshMe, signOut, useMe } from '../application/session';
+import { me } from '../application/me';
+import { signOut } from '../application/session';
 
 const words = strings.account;
 
-function planDetail({ plan, trialEndsAt, proExpiresAt }: User): string | null {
+function planDetail(plan: User['plan'], { trialEndsAt, proExpiresAt }: User): string | null {
   if (plan === 'pro') return proExpiresAt && words.proUntil(dateLabel(proExpiresAt));
   const sentence = plan === 'trial' ? words.trialEnds : words.trialEnded;
   return trialEndsAt && sentence(dateLabel(trialEndsAt));
 }
 
 function PlanCard({ user }: { user: User }): ReactNode {
-  const detail = planDetail(user);
+  const plan = planAt(user, useNow());
+  const detail = planDetail(plan, user);
   return (
     <Card>
       <Overline>{words.plan}</Overline>
-      <ThemedText kind="heading">{words.plans[user.plan]}</ThemedText>
+      <ThemedText kind="heading">{words.plans[plan]}</ThemedText>
       {detail && <ThemedText tone="quiet">{detail}</ThemedText>}
-      {user.plan !== 'pro' && (
-        <Action label={words.upgrade} onPress={() => router.push('/paywall')} />
-      )}
+      {plan !== 'pro' && <Action label={words.upgrade} onPress={() => router.push('/paywall')} />}
       <RestoreAction />
     </Card>
   );
 }
 
+function askToSignOutOffline(): Promise<unknown> {
+  const { question, detail, confirm } = words.signOutOffline;
+  return ask({
+    title: question,
+    detail,
+    answers: [{ value: true, label: confirm, destructive: true }],
+  });
+}
+
 export function AccountScreen(): ReactNode {
-  const { me, failure } = useMe();
-  const leaving = useTask(signOut);
-  useWhenShown(refreshMe);
+  const user = me.use((rider) => rider?.user);
+  const leaving = useTask(() => signOut(askToSignOutOffline));
 
   return (
-    <Page title={words.title}>
-      {me ? (
+    <Page title={words.title} shows={[me]}>
+      {user && (
         <>
-          <ThemedText tone="quiet">{me.user.email ?? words.platformOnly}</ThemedText>
-          <LoadFailure failure={failure} showingSaved onRetry={refreshMe} />
-          <PlanCard user={me.user} />
+          <ThemedText tone="quiet">{user.email ?? words.platformOnly}</ThemedText>
+          <PlanCard user={user} />
         </>
-      ) : (
-        <LoadingOrFailure failure={failure} onRetry={refreshMe} />
       )}
       <Action
         look="outline"

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Action, announce, Field, Notice, Page, FieldError, useTask } from '@/components/ui';
+import { Action, Field, Notice, Page, FieldError, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { deleteAccount } from '../application/session';
 
@@ -7,10 +7,7 @@ const words = strings.account;
 
 export function DeleteAccountScreen(): ReactNode {
   const [typed, setTyped] = useState('');
-  const task = useTask(async () => {
-    await deleteAccount();
-    announce(words.removed);
-  });
+  const task = useTask(deleteAccount);
 
   return (
     <Page>

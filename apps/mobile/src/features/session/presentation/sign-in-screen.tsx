@@ -8,6 +8,7 @@ import {
   Field,
   GarmentGlyph,
   Hint,
+  Notice,
   Page,
   FieldError,
   Row,
@@ -15,7 +16,7 @@ import {
 } from '@/components/ui';
 import { PlatformSignIn } from '@/features/connections/presentation/platform-sign-in';
 import { strings } from '@/localization/strings';
-import { signIn } from '../application/session';
+import { signIn, useSession } from '../application/session';
 
 const words = strings.signIn;
 const SHOWCASE = ['jacket', 'jersey', 'tights', 'full-gloves', 'cap'] as const;
@@ -26,6 +27,7 @@ export function SignInScreen(): ReactNode {
   const [tried, setTried] = useState(false);
   const passwordInput = useRef<TextInput>(null);
   const task = useTask(signIn);
+  const ending = useSession((session) => session.ending);
 
   const form = credentialsSchema.safeParse({ email, password });
   const problems = tried ? form.error?.flatten().fieldErrors : undefined;
@@ -36,6 +38,7 @@ export function SignInScreen(): ReactNode {
 
   return (
     <Page title={strings.appName}>
+      {ending && <Notice warn>{words.endings[ending]}</Notice>}
       <Card>
         <Row spread>
           {SHOWCASE.map((garment) => (

@@ -3,17 +3,19 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Action, Hint, Notice, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
-import { runForecast, useLastForecast } from '../../application/forecasts';
+import { useLastForecast } from '../../application/forecasts';
+import { runForecast } from '../../application/run-forecast';
 import { ForecastRow } from '../forecast-row';
 
 const words = strings.plan;
 
-function Offline({ routeId }: { routeId: string }): ReactNode {
+function LastForecast({ routeId, offline }: { routeId: string; offline: boolean }): ReactNode {
   const last = useLastForecast(routeId);
+  if (!last) return offline && <Hint>{words.noneSaved}</Hint>;
   return (
     <>
-      <Notice warn>{words.offline}</Notice>
-      {last ? <ForecastRow forecast={last} /> : <Hint>{words.noneSaved}</Hint>}
+      {!offline && <Hint>{words.lastForecast}</Hint>}
+      <ForecastRow forecast={last} />
     </>
   );
 }
@@ -26,17 +28,15 @@ interface ForecastActionProps {
 
 /** The Forecast button, which is also the retry, and why it last gave no forecast. */
 export function ForecastAction({ routeId, request }: ForecastActionProps): ReactNode {
-  const { run, busy, failure } = useTask(async () => {
-    const forecast = await runForecast(request!);
-    router.push(forecast === 'quota-spent' ? '/paywall' : `/forecast/${forecast.id}`);
+  const { run, busy, failure } = useTask(() => runForecast(request!), {
+    next: (made) => router.push(made === 'quota-spent' ? '/paywall' : `/forecast/${made.id}`),
+    late: (made) => (made === 'quota-spent' ? strings.paywall.spent : words.late(made.routeName)),
   });
+  const offline = failure?.code === 'offline';
   return (
     <>
-      {failure?.code === 'offline' ? (
-        <Offline routeId={routeId} />
-      ) : (
-        failure && <Notice warn>{failure.message}</Notice>
-      )}
+      {failure && <Notice warn>{offline ? words.offline : failure.message}</Notice>}
+      {failure?.retryable && <LastForecast routeId={routeId} offline={offline} />}
       <Action label={words.submit} busy={busy} disabled={!request} onPress={run} />
     </>
   );

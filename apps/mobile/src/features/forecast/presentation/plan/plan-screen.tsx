@@ -17,10 +17,12 @@ import {
   TimeField,
   useNow,
 } from '@/components/ui';
+import { PlatformCredits } from '@/features/connections/presentation/platform-credit';
 import { useFigures, usePreferences } from '@/features/preferences/application/preferences';
-import { routeList } from '@/features/routes/application/routes';
+import { loadRoute, routeList } from '@/features/routes/application/routes';
 import { DeleteRoute } from '@/features/routes/presentation/delete-route';
 import { routeFacts } from '@/features/routes/presentation/route-facts';
+import { me } from '@/features/session/application/me';
 import { durationLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
 import {
@@ -54,10 +56,11 @@ function Plan({ route }: { route: Route }): ReactNode {
   const { duration, hillyMin, request } = plan;
 
   return (
-    <Page footer={<ForecastAction routeId={route.id} request={request} />}>
+    <Page shows={[routeList, me]} footer={<ForecastAction routeId={route.id} request={request} />}>
       <Column gap="hair">
         <ThemedText kind="heading">{route.name}</ThemedText>
         <Hint>{routeFacts(route, figures)}</Hint>
+        <PlatformCredits of={[route.platform]} />
       </Column>
       <Section title={words.start}>
         <Choice
@@ -127,7 +130,7 @@ function Plan({ route }: { route: Route }): ReactNode {
           onChange={(joining) => change({ joining })}
         />
       </Section>
-      <DeleteRoute id={route.id} />
+      <DeleteRoute route={route} />
     </Page>
   );
 }
@@ -138,6 +141,7 @@ export function PlanScreen({ routeId }: { routeId: string }): ReactNode {
       key={routeId}
       list={routeList}
       id={routeId}
+      load={loadRoute}
       render={(route) => <Plan route={route} />}
     />
   );

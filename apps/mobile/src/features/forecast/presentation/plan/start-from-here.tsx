@@ -1,8 +1,9 @@
 import { isLoop, type Figures } from '@cwg/advice';
 import type { ReactNode } from 'react';
-import { Action, Column, Hint, Notice, FieldError, useTask } from '@/components/ui';
+import { Linking, Platform } from 'react-native';
+import { Action, Column, Hint, Notice, FieldError, useLoaded, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
-import { findJoining, type Joining } from '../../application/joining';
+import { findJoining, locationAllowed, type Joining } from '../../application/joining';
 
 const words = strings.plan;
 const WORTH_MENTIONING_KM = 1;
@@ -23,27 +24,40 @@ export function StartFromHere({
   figures,
   onChange,
 }: StartFromHereProps): ReactNode {
-  const { run, busy, failure } = useTask(async () => onChange(await findJoining(routeId)));
+  // Read again when the app returns, as it does from the phone's settings.
+  const allowed = useLoaded(['location-allowed'], locationAllowed);
+  const { run, busy, failure } = useTask(async () =>
+    onChange(await findJoining(routeId).finally(allowed.reload)),
+  );
   const length = (km: number): string => figures.of('distance', km, 1);
 
   if (joining && !joining.far) {
+    const { awayKm, accuracyKm } = joining;
     const joined = isLoop(joining.course) ? words.joinLoop : words.joinLine;
     return (
       <Column>
         <Notice warn={distanceKm === null}>
           {distanceKm === null ? words.joinAtEnd : joined(length(distanceKm))}
         </Notice>
-        {joining.awayKm >= WORTH_MENTIONING_KM && <Hint>{words.away(length(joining.awayKm))}</Hint>}
+        {accuracyKm >= WORTH_MENTIONING_KM && <Hint>{words.rough(length(accuracyKm))}</Hint>}
+        {awayKm >= Math.max(WORTH_MENTIONING_KM, accuracyKm) && (
+          <Hint>{words.away(length(awayKm))}</Hint>
+        )}
         <Action look="outline" label={words.fromStart} onPress={() => onChange(null)} />
       </Column>
     );
   }
 
-  const denied = failure?.code === 'denied';
+  const refused = failure?.code === 'denied';
+  const denied = refused && !allowed.value;
   return (
     <Column>
       <Action look="outline" label={words.fromHere} busy={busy} disabled={denied} onPress={run} />
-      {denied ? <Hint>{failure.message}</Hint> : <FieldError>{failure?.message}</FieldError>}
+      {denied && <Hint>{words.denied}</Hint>}
+      {denied && Platform.OS !== 'web' && (
+        <Action look="text" label={words.openSettings} onPress={() => Linking.openSettings()} />
+      )}
+      {!refused && <FieldError>{failure?.message}</FieldError>}
       {joining && <Notice warn>{words.far(figures.of('distance', joining.awayKm))}</Notice>}
     </Column>
   );

@@ -1,0 +1,39 @@
+import { MINUTE_MS, type Forecast, type ForecastRequest } from '@cwg/contracts';
+import { randomUUID } from 'expo-crypto';
+import { preferencesSaved } from '@/features/preferences/application/preferences';
+import { me } from '@/features/session/application/me';
+import { asFailure } from '@/infrastructure/failure';
+import { withItem } from '@/infrastructure/lists';
+import { riderStore } from '@/infrastructure/rider-store';
+import { requestForecast } from '../data/forecasts-api';
+import { forecastList } from './forecasts';
+
+/** After this, the same ride is a new question, which gets new weather. */
+const RETRY_WITHIN_MS = 10 * MINUTE_MS;
+
+/** The last question that got no forecast back. A retry of it must not spend a second unit. */
+const unanswered = riderStore({ question: '', key: '', askedAt: 0 });
+
+function idempotencyKey(request: ForecastRequest): string {
+  const question = JSON.stringify([request, me.value?.preferences]);
+  const last = unanswered.getState();
+  if (question !== last.question || Date.now() - last.askedAt > RETRY_WITHIN_MS) {
+    unanswered.setState({ question, key: randomUUID(), askedAt: Date.now() });
+  }
+  return unanswered.getState().key;
+}
+
+export async function runForecast(request: ForecastRequest): Promise<Forecast | 'quota-spent'> {
+  await preferencesSaved();
+  try {
+    const forecast = await requestForecast(request, idempotencyKey(request));
+    unanswered.setState({ question: '' });
+    forecastList.change((forecasts) => withItem(forecasts, forecast));
+    // The saved count must be right even if the network goes before Home is next shown.
+    setTimeout(() => me.refresh());
+    return forecast;
+  } catch (error) {
+    if (asFailure(error).code !== 'quota_exceeded') throw error;
+    return 'quota-spent';
+  }
+}

@@ -1,0 +1,24 @@
+import { connections } from '@/features/connections/application/connections';
+import { useSyncWatch } from '@/features/connections/application/use-sync-watch';
+import { forecastList } from '@/features/forecast/application/forecasts';
+import { patternList } from '@/features/history/application/patterns';
+import { routeList } from '@/features/routes/application/routes';
+import { me } from '@/features/session/application/me';
+import { restoreSession } from '@/features/session/application/session';
+import { useRefreshing } from '@/infrastructure/server-copy';
+
+/** A sync brings and removes routes, and a platform that revokes access takes their forecasts too. */
+const FROM_PLATFORMS = [routeList, forecastList, patternList];
+const SAVED = [me, connections, ...FROM_PLATFORMS];
+
+export async function launch(): Promise<void> {
+  await Promise.all(SAVED.map((copy) => copy.restore()));
+  await restoreSession();
+}
+
+/** Keeps all that is saved up to date, whichever screens the rider opens. It draws nothing. */
+export function RiderDataKeeper(): null {
+  useRefreshing(SAVED);
+  useSyncWatch(FROM_PLATFORMS);
+  return null;
+}
