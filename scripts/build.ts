@@ -32,6 +32,7 @@ async function buildServer(): Promise<void> {
   await build({
     entryPoints: [
       { in: 'apps/server/src/main.ts', out: 'server' },
+      { in: 'apps/server/src/fetch-gfs/main.ts', out: 'fetch-gfs' },
       ...filesUnder('apps/server/src')
         .filter((file) => file.endsWith('.worker.ts'))
         .map((file) => ({ in: file, out: basename(file, '.ts') })),

@@ -3,6 +3,7 @@ import { Hono, type Context } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { compress } from 'hono/compress';
 import { cors } from 'hono/cors';
+import { routePath } from 'hono/route';
 import { secureHeaders } from 'hono/secure-headers';
 import { existsSync } from 'node:fs';
 import { accountsApi } from './accounts/accounts-api';
@@ -68,7 +69,8 @@ export function createApi(services: Services, webRoot: string | undefined): Hono
   api.notFound((c) => refuse(c, new ApiError('not_found', 'There is nothing at this address.')));
   api.onError(async (error, c) => {
     if (error instanceof ApiError) return refuse(c, error);
-    const call = { method: c.req.method, path: c.req.path };
+    // The pattern, since a path can hold a webhook's key or an athlete's id.
+    const call = { method: c.req.method, path: routePath(c) };
     if (isOutage(error)) {
       log.error({ ...call, reason: error.message }, 'database unavailable');
       return refuse(

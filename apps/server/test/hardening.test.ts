@@ -183,7 +183,7 @@ test('answers carry security headers, and only listed origins may read them', as
   });
 });
 
-test('a fault is logged without the token, password or route', async () => {
+test('a fault is logged without the token, password, route or ids', async () => {
   const server = await testServer();
   const rider = await server.signIn();
   await server.db.schema.dropTable('route_tracks').execute();
@@ -191,4 +191,7 @@ test('a fault is logged without the token, password or route', async () => {
   expect(server.logs).toEqual([expect.stringContaining('route_tracks')]);
   for (const secret of [rider.token, rider.login.password, '47.00'])
     expect(server.logs[0]).not.toContain(secret);
+
+  await rider.get(`/routes/${rider.user.id}/course`);
+  expect(JSON.parse(server.logs[1]).path).toBe('/routes/:id/course');
 });

@@ -1,9 +1,8 @@
-import { HOUR_MS, instantOf } from '@cwg/contracts';
+import { DAY_MS, HOUR_MS, instantOf } from '@cwg/contracts';
 import { expect, test } from 'vitest';
 import { issueResetCode } from '../src/accounts/password-reset';
 import { NOW, testServer } from './support/test-server';
 
-const DAY_MS = 24 * HOUR_MS;
 const after = (ms) => instantOf(Date.parse(NOW) + ms);
 const statusOf = async (rider) => (await rider.get('/me')).status;
 

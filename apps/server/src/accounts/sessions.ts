@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   HOUR_MS,
   instantOf,
   type Device,
@@ -16,7 +17,7 @@ import type { Services } from '../services';
 import { rememberDevice } from './known-devices';
 import { hashToken, newToken } from './tokens';
 
-const UNUSED_LIFE_MS = 180 * 24 * HOUR_MS;
+const UNUSED_LIFE_MS = 180 * DAY_MS;
 /** A session's use is written down no more often than this, so that reads stay reads. */
 const USE_NOTED_EVERY_MS = HOUR_MS;
 

@@ -1,6 +1,6 @@
-import { HOUR_MS, instantOf, TRIAL_DAYS, type Entitlement, type User } from '@cwg/contracts';
+import { DAY_MS, instantOf, TRIAL_DAYS, type Entitlement, type User } from '@cwg/contracts';
 
-const TRIAL_MS = TRIAL_DAYS * 24 * HOUR_MS;
+const TRIAL_MS = TRIAL_DAYS * DAY_MS;
 
 export interface PlanRecord {
   trialStartedAt: string | null;

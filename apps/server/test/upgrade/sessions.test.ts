@@ -1,9 +1,9 @@
-import { HOUR_MS, instantOf } from '@cwg/contracts';
+import { DAY_MS, instantOf } from '@cwg/contracts';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { RELEASED, upgradedServer } from './released';
 
-const LIFE_MS = 180 * 24 * HOUR_MS;
+const LIFE_MS = 180 * DAY_MS;
 
 test('a session of 0.1.0, however old, has 180 days from the upgrade', async () => {
   const before = Date.now();
