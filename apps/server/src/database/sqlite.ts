@@ -1,6 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
-import { LRUCache } from 'lru-cache';
+import { Kysely, SqliteDialect } from 'kysely';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Tables } from './schema';
@@ -8,26 +7,11 @@ import type { Tables } from './schema';
 const LOCK_WAIT_MS = 5000;
 const SCRUB_RETRY_MS = 1000;
 
-/** Kysely prepares every query afresh, which costs more than running most of them. */
-function reusingStatements(file: Sqlite.Database): SqliteDatabase {
-  const statements = new LRUCache<string, Sqlite.Statement>({
-    max: 500,
-    memoMethod: (text) => file.prepare(text),
-  });
-  return {
-    prepare: (text) => statements.memo(text),
-    close: () => file.close(),
-    get inTransaction() {
-      return file.inTransaction;
-    },
-  };
-}
-
 export class SqliteStore extends Kysely<Tables> {
   private scrubRetry: NodeJS.Timeout | undefined;
 
   constructor(private readonly file: Sqlite.Database) {
-    super({ dialect: new SqliteDialect({ database: reusingStatements(file) }) });
+    super({ dialect: new SqliteDialect({ database: file }) });
   }
 
   /**
