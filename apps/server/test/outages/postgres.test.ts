@@ -1,5 +1,10 @@
 import pg from 'pg';
+import { pino } from 'pino';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { createUser } from '../../src/accounts/users';
+import { openDatabase } from '../../src/database/open-database';
+import { isOutage } from '../../src/database/outage';
+import { readSettings } from '../../src/settings';
 import { missingFrom, RIDERS, startLoad } from '../support/load';
 import { postgresCluster } from '../support/postgres-cluster';
 import { POSTGRES_URL, queryOnce } from '../support/scratch-store';
@@ -63,6 +68,19 @@ describe.runIf(POSTGRES_URL)('when PostgreSQL', () => {
     expect(new Set(load.refusals)).toEqual(new Set([503]));
     const stored = await queryOnce(postgres.url, 'select id from forecasts');
     expect(stored).toEqual(expect.arrayContaining(load.made.map(({ id }) => ({ id }))));
+  });
+
+  test('answers a `begin` too late, no later write is left inside that transaction', async () => {
+    const postgres = await postgresCluster();
+    const settings = readSettings({ DATABASE_URL: postgres.url }, false);
+    const db = await openDatabase(settings, pino({ enabled: false }));
+    onTestFinished(() => postgres.remove().finally(() => db.destroy()));
+    await db.selectFrom('users').select('id').execute();
+    await postgres.freeze();
+    await expect(db.transaction().execute(async () => {})).rejects.toSatisfy(isOutage);
+    postgres.thaw();
+    const id = await createUser(db, { login: null }, 0);
+    expect(await queryOnce(postgres.url, 'select id from users')).toEqual([{ id }]);
   });
 
   test('is frozen, SIGTERM still ends the server within 10 seconds', async () => {
