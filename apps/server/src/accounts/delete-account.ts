@@ -12,8 +12,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
     // Every table that holds something of a user's cascades from this row.
     await trx.deleteFrom('users').where('id', '=', userId).execute();
   });
-  await dropDeletedPages(services.db);
-  await revokeSoon(services);
+  await revokeSoon(services).finally(() => dropDeletedPages(services.db));
 }
 
 export async function isDeleted(db: Database, userId: string): Promise<boolean> {

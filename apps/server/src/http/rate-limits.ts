@@ -14,7 +14,12 @@ export const LIMITS = {
   /** By account and a device that it has used, in place of the two above. */
   deviceGuess: { points: 10, duration: HOUR_S / 4, what: 'wrong passwords', inDemo: true },
   /** By e-mail and network address, so that one client's retries leave its neighbours' sign-ins. */
-  unknownEmail: { points: 60, duration: HOUR_S, what: 'tries with this address', inDemo: false },
+  unknownEmail: {
+    points: 60,
+    duration: HOUR_S,
+    what: 'tries with this e-mail address',
+    inDemo: false,
+  },
   signIn: { points: 3000, duration: HOUR_S, what: 'sign-ins', inDemo: false },
   signUp: { points: 300, duration: HOUR_S, what: 'new accounts', inDemo: false },
   import: { points: 600, duration: HOUR_S, what: 'imports', inDemo: false },
