@@ -9,8 +9,8 @@ test('a real GPX file in, what to wear out', async ({ rider, server }) => {
   await expect(rider.text(/^48\.3.km/)).toBeVisible();
   await rider.button(/for the climbs/).click();
   await rider.forecast();
-  await expect(rider.text('Vest, tights and long sleeves')).toBeVisible();
-  await expect(rider.button(/^Jacket on at.*on the descent/)).toBeVisible();
+  await expect(rider.text('Vest, tights and full gloves')).toBeVisible();
+  await expect(rider.text(/^Jacket.* on for the descent at km 33/)).toBeVisible();
 });
 
 test('acceptance 1, empty start, and a newcomer needs no file', async ({ rider }) => {
@@ -53,10 +53,10 @@ test('acceptance 6 and 7: a failed fetch, then a cold ride and its sum', async (
 
   server.setWeather({ tempC: 2, windKmh: 20 });
   await rider.forecast();
-  for (const item of ['Tights', 'Full gloves', 'Cap', 'Base layer']) {
+  for (const item of ['Winter tights', 'Winter full gloves', 'Cap', 'Winter base layer']) {
     await expect(rider.button(new RegExp(`^${item}`))).toBeVisible();
   }
-  await rider.button(/^Jacket Feels/).click();
+  await rider.button(/^Winter jacket Feels/).click();
   await expect(rider.text('Wind chill at 40 km/h').locator('..')).toContainText('−6.7 °C');
   await rider.back();
   await rider.back();
@@ -97,6 +97,7 @@ test('start from here: near, far, and with location denied', async ({ rider, con
   await expect(rider.text('12 km from the end')).toBeVisible();
   await rider.forecast();
   await rider.tab('Map').click();
+  await rider.button('Next segment').click();
   await expect(rider.text('Segment 1 of 3')).toBeVisible();
   await rider.back();
 
@@ -152,5 +153,6 @@ test('a name full of markup stays text, and its forecast outlives the route', as
   await rider.tab('History').click();
   await rider.button(/^Jersey and shorts/).click();
   await rider.tab('Map').click();
+  await rider.button('Next segment').click();
   await expect(rider.text('Segment 1 of 4')).toBeVisible();
 });

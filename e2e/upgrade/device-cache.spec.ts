@@ -52,6 +52,7 @@ test('what 0.1.0 saved on a device opens whole, offline', async ({ rider, line, 
     await rider.tab('Weather').click();
     await expect(rider.text('Highest humidity')).toBeVisible();
     await rider.tab('Map').click();
+    await rider.button('Next segment').click();
     await expect(rider.text(new RegExp(`of ${forecast.segments.length}$`))).toBeVisible();
     await rider.back();
   }

@@ -1,81 +1,52 @@
-import { instantOf, type Forecast, type Hazard, type Recommendation } from '@cwg/contracts';
-import { accessoryNeeds } from './clothing/accessories';
-import { descentLayers } from './clothing/descending';
-import { listKit, type Kit } from './clothing/kit';
-import { rainLayers } from './clothing/rain';
-import { schedule } from './clothing/schedule';
-import { Timeline } from './clothing/timeline';
-import { dress } from './clothing/wardrobe';
-import { warmthLayers } from './clothing/warmth';
-import { weatherHazards } from './hazards';
+import { instantOf, type ForecastLeg } from '@cwg/contracts';
+import { drawbacksOf, type Drawbacks } from './cautions/better-start';
+import { cautionsFor, type PlannedCaution } from './cautions/cautions';
 import type { PointForecast } from './hourly-weather';
-import { coldest, conditionsOf, takeReadings } from './readings/readings';
+import { planFor, type Plan } from './plan/plan';
+import { readLeg, type LegReadings } from './readings/leg-readings';
+import { outlookOf } from './readings/outlook';
+import { conditionsOf } from './readings/reading';
 import type { Ride } from './ride';
-import { cautionFor } from './wording/cautions';
-import type { Figures } from './wording/figures';
-import { noteFor } from './wording/notes';
-import { reasonFor } from './wording/reasons';
 
-export interface Advice extends Kit, Pick<Forecast, 'start' | 'segments' | 'samples'> {
-  hazards: Hazard[];
+export interface Advice extends Omit<Plan, 'missing'> {
+  legs: ForecastLeg[];
+  cautions: PlannedCaution[];
+  /** Of the ride out, for finding a better start. */
+  drawbacks: Drawbacks;
 }
 
-/** `forecasts` answers `weatherRequests(ride)`, in the same order. */
-export function advise(ride: Ride, forecasts: readonly PointForecast[]): Advice {
-  const readings = takeReadings(ride, forecasts);
-  const { along, descents } = readings;
-  const owned = new Set(ride.preferences.ownedItems);
-  const timeline = new Timeline(readings);
-
-  const warmth = warmthLayers(along, timeline, owned);
-  const shell = warmth
-    .map(({ needs }) => needs.at(-1)!.garment)
-    .find((garment) => (garment === 'jacket' || garment === 'vest') && owned.has(garment));
-  const layers = [
-    ...warmth,
-    ...descentLayers(descents, timeline, warmth),
-    ...rainLayers(along, timeline, shell),
-    ...accessoryNeeds(along).map((need) => ({ needs: [need], levels: timeline.steady(1) })),
-  ];
-  const outfit = dress(schedule(timeline, layers), owned);
-
-  const hazards = weatherHazards(readings);
-  if (outfit.missing.length > 0) hazards.push({ kind: 'missing-item', items: outfit.missing });
-  const lowestEffectiveC = coldest([...along, ...descents]).effectiveC;
-
-  const ends = along.slice(1);
+function asForecast(readings: LegReadings): ForecastLeg {
+  const { leg, samples } = readings;
+  const { waypoints, outline } = leg.layout;
   return {
-    ...listKit(outfit, { timeline, owned, lowestEffectiveC }),
-    hazards,
-    start: conditionsOf(along[0]!),
-    segments: ends.map(({ km, time, place }, index) => ({
+    startAt: instantOf(leg.startAt),
+    finishAt: instantOf(leg.finishAt),
+    start: conditionsOf(samples[0]!),
+    segments: waypoints.slice(1).map(({ km, lat, lon, bearingDeg }, index) => ({
       index,
-      startKm: along[index]!.km,
+      startKm: waypoints[index]!.km,
       endKm: km,
-      lat: place.lat,
-      lon: place.lon,
-      etaAt: instantOf(time),
-      bearingDeg: place.bearingDeg,
+      lat,
+      lon,
+      etaAt: instantOf(leg.etas[index + 1]!),
+      bearingDeg,
     })),
-    samples: ends.map((reading, segmentIndex) => ({ segmentIndex, ...conditionsOf(reading) })),
+    samples: samples
+      .slice(1)
+      .map((reading, segmentIndex) => Object.assign(conditionsOf(reading), { segmentIndex })),
+    outline,
+    outlook: outlookOf(readings),
   };
 }
 
-export function wordAdvice(
-  { items, changes, hazards }: Pick<Advice, 'items' | 'changes' | 'hazards'>,
-  figures: Figures,
-): Recommendation {
+/** For each leg, `forecasts` answers its `weatherRequests`, in the same order. */
+export function advise(ride: Ride, forecasts: readonly (readonly PointForecast[])[]): Advice {
+  const legs = ride.legs.map((leg, index) => readLeg(leg, ride, forecasts[index]!));
+  const { missing, ...plan } = planFor(legs, ride.preferences.ownedItems);
   return {
-    items: items.map((item) => ({
-      ...item,
-      reason: reasonFor(item, figures),
-      note: noteFor(item, figures),
-    })),
-    changes,
-    cautions: hazards.map((cause) => ({
-      kind: cause.kind,
-      message: cautionFor(cause, figures),
-      cause,
-    })),
+    ...plan,
+    legs: legs.map(asForecast),
+    cautions: cautionsFor(legs, ride.effort, missing),
+    drawbacks: drawbacksOf(legs[0]!, ride.effort),
   };
 }

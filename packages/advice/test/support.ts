@@ -1,16 +1,19 @@
 import { DEFAULT_PREFERENCES, HOUR_MS } from '@cwg/contracts';
 import {
   advise,
-  defaultDurationMin,
+  BETTER_START_REACH_MS,
+  betterStart,
   facing,
   Figures,
   layOutRide,
   startsInPocket,
   surveyTrack,
+  timeRide,
   Track,
   weatherRequests,
   wordAdvice,
 } from '../src';
+import { readLeg } from '../src/readings/leg-readings';
 
 export const KM_PER_DEGREE = 111.19508;
 /** A Saturday morning in daylight, at 47° N, 8° E. */
@@ -56,9 +59,12 @@ export const through =
 
 export const courseOf = (...pieces) => surveyTrack(trackOf(...pieces)).course;
 
+export const isRoadside = ({ ifRain, forRain, forDescent, landmark, rideHome, km }) =>
+  !ifRain && !forRain && !forDescent && landmark !== 'pause' && !(rideHome && km === 0);
+
 /**
  * The advice for a ride. Each weather value is a number, or a function of the hours since the
- * start and the km north of 47°.
+ * start and the km north of 47°. With `elevationM` null, the weather has no heights.
  */
 export function rideAdvice({
   km = 50,
@@ -68,28 +74,36 @@ export function rideAdvice({
   effort = 'moderate',
   start = START,
   durationMin = undefined,
+  pauses = [],
+  backAt = undefined,
+  now = undefined,
   rider = {},
-  elevationM = undefined,
+  elevationM = 400,
   ...weather
 } = {}) {
   const preferences = { ...DEFAULT_PREFERENCES, ...rider };
   const startAt = Date.parse(start);
-  durationMin ??= defaultDurationMin(layout.distanceKm, effort, preferences);
-  const ride = { layout, startAt, durationMin, effort, preferences };
+  const ride = timeRide(
+    { effort, preferences },
+    { layout, startAt, durationMin, pauses },
+    backAt && { layout: layOutRide(facing(course, 'reverse')), startAt: Date.parse(backAt) },
+  );
 
-  const forecasts = weatherRequests(ride).map(({ lat, from, to }) => ({
-    elevationM,
-    hours: Array.from({ length: (to - from) / HOUR_MS + 1 }, (_, index) => {
-      const time = from + index * HOUR_MS;
-      const where = [(time - startAt) / HOUR_MS, (lat - 47) * KM_PER_DEGREE];
-      const values = Object.entries({ ...CALM, ...weather }).map(([name, value]) => [
-        name,
-        typeof value === 'function' ? value(...where) : value,
-      ]);
-      return { time, ...Object.fromEntries(values) };
-    }),
-  }));
+  const entries = Object.entries({ ...CALM, ...weather });
+  const weatherAlong = (leg, leewayMs = 0) =>
+    weatherRequests(leg, leewayMs).map(({ lat, from, to }) => ({
+      elevationM: elevationM ?? undefined,
+      hours: Array.from({ length: (to - from) / HOUR_MS + 1 }, (_, index) => {
+        const hour = { time: from + index * HOUR_MS };
+        const where = [(hour.time - startAt) / HOUR_MS, (lat - 47) * KM_PER_DEGREE];
+        for (const [name, value] of entries) {
+          hour[name] = typeof value === 'function' ? value(...where) : value;
+        }
+        return hour;
+      }),
+    }));
 
+  const forecasts = ride.legs.map((leg) => weatherAlong(leg));
   const advice = advise(ride, forecasts);
   const { units } = preferences;
   const style = { units, clock24: units === 'metric', startAt: start, utcOffsetMin: () => 0 };
@@ -97,9 +111,27 @@ export function rideAdvice({
   const names = (items) => items.map(({ item }) => item).sort();
   return {
     ...advice,
+    ...advice.legs[0],
     ...worded,
     ride,
     forecasts,
+    /** Each leg's plan readings. */
+    read: () => ride.legs.map((leg, index) => readLeg(leg, ride, forecasts[index])),
+    better: () => {
+      const wide = weatherAlong(ride.legs[0], BETTER_START_REACH_MS);
+      const found = betterStart(
+        ride,
+        advice.drawbacks,
+        wide,
+        now ? Date.parse(now) : startAt - 12 * HOUR_MS,
+      );
+      return found && `${new Date(found.startAt).toISOString().slice(11, 16)} ${found.avoids}`;
+    },
+    taken: names(worded.items.filter(({ coveredBy }) => !coveredBy)),
+    covered: names(worded.items.filter(({ coveredBy }) => coveredBy)),
+    kinds: worded.cautions.map(({ kind }) => kind),
+    /** The km of each place where the rider pulls over only to change. */
+    stopsKm: [...new Set(worded.changes.filter(isRoadside).map(({ km }) => km))],
     all: names(worded.items),
     core: names(worded.items.filter(({ basis }) => basis === 'core')),
     extras: names(worded.items.filter(({ basis }) => basis === 'extra')),

@@ -1,53 +1,12 @@
 import { z } from 'zod';
-import { garmentSchema } from './garments';
-import { recommendationSchema } from './recommendation';
-import { MINUTE_MS } from './time';
+import { avoidedSchema, showerSchema } from './causes';
+import { knownGarmentsSchema } from './garments';
+import { preferencesSchema } from './preferences';
+import { ifReadable, recommendationSchema } from './recommendation';
+import { directionSchema, effortSchema, feltSchema, pauseSchema } from './ride-requests';
+import { HOUR_MS } from './time';
 
-export const HORIZON_MS = 7 * 24 * 60 * MINUTE_MS;
-export const START_GRACE_MS = 15 * MINUTE_MS;
-export const MAX_DURATION_MIN = 10 * 24 * 60;
-const STALE_AFTER_MS = 3 * 60 * MINUTE_MS;
-
-export const effortSchema = z.enum(['easy', 'moderate', 'hard'], {
-  message: 'Effort must be easy, moderate or hard.',
-});
-export type Effort = z.infer<typeof effortSchema>;
-
-export const directionSchema = z.enum(['forward', 'reverse'], {
-  message: 'Direction must be forward or reverse.',
-});
-export type Direction = z.infer<typeof directionSchema>;
-
-const durationRule = 'The duration must be whole minutes, from 1 minute to 10 days.';
-export const durationSchema = z
-  .number({ message: durationRule })
-  .int(durationRule)
-  .min(1, durationRule)
-  .max(MAX_DURATION_MIN, durationRule);
-
-const startRule =
-  'The start must be an ISO 8601 time with its offset, such as 2027-01-09T09:00:00Z.';
-
-export const forecastRequestSchema = z.object({
-  routeId: z.string(),
-  startAt: z
-    .string()
-    .datetime({ offset: true, message: startRule })
-    .refine((text) => !Number.isNaN(Date.parse(text)), startRule),
-  effort: effortSchema,
-  direction: directionSchema,
-  durationMin: durationSchema.optional(),
-  /** Where the rider joins the route, in km from its own start whichever way it is ridden. */
-  joinKm: z.number().min(0).optional(),
-});
-export type ForecastRequest = z.infer<typeof forecastRequestSchema>;
-
-/** What is wrong with a start time, or null. */
-export function startTimeProblem(startAt: number, now: number): string | null {
-  if (startAt < now - START_GRACE_MS) return 'That start time has passed. Pick a time from now on.';
-  if (startAt > now + HORIZON_MS) return 'Forecast available up to 7 days ahead';
-  return null;
-}
+const STALE_AFTER_MS = 3 * HOUR_MS;
 
 export function isStale(fetchedAt: string, now: number): boolean {
   return now - Date.parse(fetchedAt) > STALE_AFTER_MS;
@@ -69,6 +28,7 @@ const conditionsSchema = z.object({
   feelsLikeC: z.number(),
   windKmh: z.number(),
   windFromDeg: z.number(),
+  gustKmh: z.number().optional(),
   precipProbPct: z.number(),
   precipMmH: z.number(),
   humidityPct: z.number().nullable(),
@@ -84,27 +44,76 @@ const weatherOriginSchema = z.object({
 });
 export type WeatherOrigin = z.infer<typeof weatherOriginSchema>;
 
-export const forecastSchema = z.object({
-  id: z.string(),
-  userId: z.string(),
-  routeId: z.string(),
-  routeName: z.string(),
-  deviceId: z.string(),
+/** The weather as the rider will meet it, on the ride clock. */
+const outlookSchema = z.object({
+  /** Pairs of km and real-feel, while pedalling. */
+  feels: z.array(z.tuple([z.number(), z.number()])),
+  /** The lowest real-feel on a long descent. */
+  descentC: z.number().optional(),
+  showers: z.array(showerSchema),
+  precipProbPct: z.number(),
+  /** Whether the clock and the segments' ETAs are over 15 minutes apart anywhere. */
+  offTimetable: z.boolean(),
+});
+export type Outlook = z.infer<typeof outlookSchema>;
+
+/** The ride out or the ride home. Forecasts made by 0.1.0 lack the optional fields. */
+const legSchema = z.object({
   startAt: z.string(),
-  durationMin: z.number(),
-  distanceKm: z.number(),
-  effort: effortSchema,
-  direction: directionSchema,
-  createdAt: z.string(),
-  fetchedAt: z.string(),
-  stale: z.boolean(),
-  weather: weatherOriginSchema,
+  finishAt: z.string().optional(),
   start: conditionsSchema,
   segments: z.array(segmentSchema),
   samples: z.array(conditionsSchema.extend({ segmentIndex: z.number() })),
   /** For each segment, its unbroken pieces of road as encoded polylines. */
   outline: z.array(z.array(z.string())),
+  outlook: ifReadable(outlookSchema),
+});
+export type ForecastLeg = z.infer<typeof legSchema>;
+
+export function finishOf({
+  finishAt,
+  segments,
+}: Pick<ForecastLeg, 'finishAt' | 'segments'>): string {
+  return finishAt ?? segments.at(-1)!.etaAt;
+}
+
+const betterStartSchema = z.object({
+  startAt: z.string(),
+  message: z.string(),
+  avoids: ifReadable(avoidedSchema),
+});
+export type BetterStart = z.infer<typeof betterStartSchema>;
+
+/** `skipped` is a ride that was called off. */
+const feedbackSchema = z.enum([...feltSchema.options, 'skipped']);
+export type Feedback = z.infer<typeof feedbackSchema>;
+
+export const forecastSchema = legSchema.extend({
+  id: z.string(),
+  userId: z.string(),
+  routeId: z.string(),
+  routeName: z.string(),
+  deviceId: z.string(),
+  /** The route's own. */
+  timeZone: z.string().optional(),
+  durationMin: z.number(),
+  /** The duration came from the rider's speed, and was not typed. */
+  durationIsDefault: z.boolean().optional(),
+  distanceKm: z.number(),
+  effort: effortSchema,
+  direction: directionSchema,
+  joinKm: z.number().optional(),
+  stops: z.array(pauseSchema).optional(),
+  /** Equal for two forecasts whose advice read the same preferences. */
+  preferencesKey: z.string().optional(),
+  createdAt: z.string(),
+  fetchedAt: z.string(),
+  stale: z.boolean(),
+  weather: weatherOriginSchema,
+  rideHome: legSchema.optional(),
+  betterStart: betterStartSchema.optional(),
   recommendation: recommendationSchema,
+  feedback: ifReadable(feedbackSchema.nullable()),
 });
 export type Forecast = z.infer<typeof forecastSchema>;
 
@@ -116,11 +125,20 @@ export type ForecastPage = z.infer<typeof forecastPageSchema>;
 
 /** All of a rider's forecasts, newest first, with only the fields that can change. */
 export const forecastIndexSchema = z.object({
-  forecasts: z.array(forecastSchema.pick({ id: true })),
+  forecasts: z.array(forecastSchema.pick({ id: true, feedback: true })),
 });
 export type ForecastIndex = z.infer<typeof forecastIndexSchema>;
 
-export const nextRideSchema = z.object({ forecast: forecastSchema.nullable() });
+export const nextRideSchema = z.object({
+  forecast: forecastSchema.nullable(),
+  /** The planned rides after that one, soonest first. */
+  laterIds: z.array(z.string()),
+  /** The last ride, while the rider has not said how it felt. */
+  unrated: forecastSchema.nullable(),
+});
+export type NextRide = z.infer<typeof nextRideSchema>;
+
+export const feedbackResponseSchema = z.object({ preferences: preferencesSchema });
 
 export const patternSchema = z.object({
   routeId: z.string(),
@@ -128,7 +146,7 @@ export const patternSchema = z.object({
   forecastCount: z.number(),
   averageStartTempC: z.number(),
   rainyCount: z.number(),
-  topItems: z.array(garmentSchema),
+  topItems: knownGarmentsSchema,
 });
 export type Pattern = z.infer<typeof patternSchema>;
 

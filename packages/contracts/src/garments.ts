@@ -15,10 +15,14 @@ export const GARMENT_SLOTS = {
   'leg-warmers': 'legs',
   'knee-warmers': 'legs',
   overshoes: 'legs',
+  'warm-socks': 'legs',
   'full-gloves': 'hands-arms',
+  'light-gloves': 'hands-arms',
   'arm-warmers': 'hands-arms',
   cap: 'head',
+  headband: 'head',
   'neck-warmer': 'head',
+  'face-cover': 'head',
   'rain-jacket': 'rain',
   'packable-vest': 'rain',
   sunscreen: 'accessories',
@@ -29,3 +33,12 @@ export const GARMENT_SLOTS = {
 export type Garment = keyof typeof GARMENT_SLOTS;
 export const GARMENTS = Object.keys(GARMENT_SLOTS) as [Garment, ...Garment[]];
 export const garmentSchema = z.enum(GARMENTS, { message: 'That is not a known item of clothing.' });
+
+export function isGarment(name: string): name is Garment {
+  return Object.hasOwn(GARMENT_SLOTS, name);
+}
+
+/** Garments as the app reads them: one that a newer server has added is passed over. */
+export const knownGarmentsSchema = z
+  .array(z.string())
+  .transform((names) => names.filter(isGarment));

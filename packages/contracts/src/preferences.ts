@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { GARMENTS, garmentSchema } from './garments';
+import { GARMENTS, garmentSchema, knownGarmentsSchema } from './garments';
 
 export const SPEED_RANGE_KMH = { min: 5, max: 60 } as const;
 
@@ -16,21 +16,29 @@ export const unitsSchema = z.enum(['metric', 'imperial'], {
 });
 export type Units = z.infer<typeof unitsSchema>;
 
-export const preferencesSchema = z.object({
+export const MAX_COMFORT_OFFSET_C = 3;
+
+const settingsSchema = z.object({
   comfortOffsetC: z
     .number({ message: offsetRule })
     .int(offsetRule)
-    .min(-3, offsetRule)
-    .max(3, offsetRule),
+    .min(-MAX_COMFORT_OFFSET_C, offsetRule)
+    .max(MAX_COMFORT_OFFSET_C, offsetRule),
   speedEasyKmh: speed,
   speedModerateKmh: speed,
   speedHardKmh: speed,
   units: unitsSchema,
-  ownedItems: z.array(garmentSchema).transform((items) => [...new Set(items)]),
+});
+
+export const preferencesSchema = settingsSchema.extend({
+  ownedItems: knownGarmentsSchema,
+  /** Garments that a release has added since the rider last ticked one. */
+  newItems: knownGarmentsSchema.optional(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-export const preferencesPatchSchema = preferencesSchema.partial().extend({
+export const preferencesPatchSchema = settingsSchema.partial().extend({
+  ownedItems: z.array(garmentSchema).optional(),
   /** Single ticks, so that two devices do not overwrite each other's. */
   addItems: z.array(garmentSchema).optional(),
   removeItems: z.array(garmentSchema).optional(),
@@ -43,7 +51,8 @@ export function patchedPreferences(
 ): Preferences {
   const owned = new Set([...(fields.ownedItems ?? stored.ownedItems), ...addItems]);
   const ownedItems = [...owned].filter((item) => !removeItems.includes(item));
-  return { ...stored, ...fields, ownedItems };
+  const newItems = fields.ownedItems || addItems.length > 0 ? undefined : stored.newItems;
+  return { ...stored, ...fields, ownedItems, newItems };
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {

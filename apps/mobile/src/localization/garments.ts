@@ -1,14 +1,14 @@
-import { garmentName, inWords } from '@cwg/advice';
-import type { Garment } from '@cwg/contracts';
+import { capitalised, garmentName } from '@cwg/advice';
+import type { RecommendedItem } from '@cwg/contracts';
+import { strings } from './strings';
 
-export function capitalised(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
+export { capitalised, garmentList } from '@cwg/advice';
+
+/** Such as "winter jacket". */
+export function itemName({ item, weight }: Pick<RecommendedItem, 'item' | 'weight'>): string {
+  return weight ? strings.wear.weights[weight](garmentName(item)) : garmentName(item);
 }
 
-export function garmentLabel(garment: Garment): string {
+export function garmentLabel(garment: string): string {
   return capitalised(garmentName(garment));
-}
-
-export function garmentList(garments: readonly Garment[]): string {
-  return inWords(garments.map(garmentName));
 }

@@ -31,7 +31,7 @@ const light = {
   /** Cold to hot. */
   heatScale: ['#4B3F9E', '#2A62B8', '#1F93B0', '#2F9468', '#B08E0A', '#DB6A14', '#B5261E'],
   /** Dry to heavy. */
-  rainScale: ['#94A39E', '#62B0D4', '#2273BD', '#3A2E8F'],
+  rainScale: ['#94A39E', '#8CC7DE', '#4C9FD6', '#1F62B0', '#3A2E8F'],
   /** Tailwind to strong headwind. */
   windScale: ['#1E8A6E', '#94A39E', '#E08A22', '#B5261E'],
 };
@@ -57,7 +57,7 @@ const dark: Colors = {
   water: '#74B9F2',
   scrim: '#000000B3',
   heatScale: ['#A99BFF', '#6FA2FF', '#4CCBE6', '#5FD39B', '#E8CE4F', '#FFA04F', '#FF6F61'],
-  rainScale: ['#6B8882', '#A5DCF0', '#4FA3F0', '#B39DFF'],
+  rainScale: ['#6B8882', '#C4E6F2', '#84C8F2', '#3F93E8', '#B39DFF'],
   windScale: ['#5FD3AE', '#6B8882', '#FFB85C', '#FF6F61'],
 };
 

@@ -1,18 +1,13 @@
-import { instantOf, isStale, START_GRACE_MS, type ForecastIndex } from '@cwg/contracts';
-import type { SelectQueryBuilder } from 'kysely';
+import { isStale, type Forecast, type ForecastIndex, type ForecastPage } from '@cwg/contracts';
 import type { Rider } from '../accounts/sessions';
-import type { Database, Tables } from '../database/schema';
+import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';
 import { asId, pageOf, type PageQuery } from '../http/input';
 import { spendForecast } from '../quota/quota';
-import type { FreshForecast } from './make-forecast';
-import { digestOf } from './patterns';
-
-// Forecasts are stored and answered as JSON text, so reading them back costs no parsing.
+import { digestOf } from './digest';
+import { planRide, replanRide } from './planned-rides';
 
 const DEFAULT_PAGE = 20;
-
-type Stored = Pick<Tables['forecasts'], 'id' | 'fetched_at' | 'body'>;
 
 export interface Attempt {
   idempotencyKey: string | undefined;
@@ -20,18 +15,26 @@ export interface Attempt {
   request: string;
 }
 
-function forecastsOf(
-  db: Database,
-  userId: string,
-): SelectQueryBuilder<Tables, 'forecasts', Stored> {
-  return db
-    .selectFrom('forecasts')
-    .select(['id', 'fetched_at', 'body'])
-    .where('user_id', '=', userId);
+export function forecastNotFound(): ApiError {
+  return new ApiError('not_found', 'That forecast is not here.');
 }
 
-function asJson({ fetched_at, body }: Stored, now: number): string {
-  return `{"stale":${isStale(fetched_at, now)},${body.slice(1)}`;
+function forecastsOf(db: Database, userId: string) {
+  return db
+    .selectFrom('forecasts')
+    .leftJoin('ride_feedback', (join) =>
+      join.onRef('forecast_id', '=', 'id').onRef('ride_feedback.user_id', '=', 'forecasts.user_id'),
+    )
+    .select(['id', 'feedback'])
+    .where('forecasts.user_id', '=', userId);
+}
+
+function opened(
+  { body, feedback }: { body: string } & Pick<Forecast, 'feedback'>,
+  now: number,
+): Forecast {
+  const forecast = JSON.parse(body) as Forecast;
+  return { ...forecast, stale: isStale(forecast.fetchedAt, now), feedback: feedback ?? undefined };
 }
 
 /** The answer that an earlier call with the same Idempotency-Key got, if there was one. */
@@ -40,36 +43,39 @@ export async function earlierAnswer(
   userId: string,
   { idempotencyKey, request }: Attempt,
   now: number,
-): Promise<string | undefined> {
+): Promise<Forecast | undefined> {
   if (idempotencyKey === undefined) return undefined;
   const earlier = await forecastsOf(db, userId)
-    .select('request')
+    .select(['request', 'body'])
     .where('idempotency_key', '=', idempotencyKey)
     .executeTakeFirst();
   if (earlier && earlier.request !== request) {
     throw new ApiError('invalid', 'That Idempotency-Key was already used for another ride.');
   }
-  return earlier && asJson(earlier, now);
+  return earlier && opened(earlier, now);
 }
 
-/** Stores the forecast and spends its quota in one transaction, so a crash leaves both or neither. */
+/**
+ * Stores the forecast and spends its quota in one transaction, so a crash leaves both or neither.
+ * Gives the answer as the JSON that was stored, which is too large to write out twice.
+ */
 export function saveForecast(
   db: Database,
   rider: Rider,
-  forecast: FreshForecast,
+  forecast: Forecast,
   attempt: Attempt,
   now: number,
 ): Promise<string> {
+  const digest = digestOf(forecast);
   const row = {
     id: forecast.id,
     user_id: rider.user.id,
     route_id: forecast.routeId,
-    route_name: forecast.routeName,
     idempotency_key: attempt.idempotencyKey,
     request: attempt.request,
     start_at: forecast.startAt,
     fetched_at: forecast.fetchedAt,
-    digest: JSON.stringify(digestOf(forecast)),
+    digest: JSON.stringify(digest),
     body: JSON.stringify(forecast),
   };
   return db.transaction().execute(async (trx) => {
@@ -78,9 +84,12 @@ export function saveForecast(
       .values(row)
       .onConflict((conflict) => conflict.doNothing())
       .executeTakeFirst();
-    if (!numInsertedOrUpdatedRows) return (await earlierAnswer(trx, row.user_id, attempt, now))!;
+    if (!numInsertedOrUpdatedRows) {
+      return JSON.stringify(await earlierAnswer(trx, row.user_id, attempt, now));
+    }
     if (rider.user.plan === 'free') await spendForecast(trx, rider, now);
-    return asJson(row, now);
+    await planRide(trx, row, digest);
+    return row.body;
   });
 }
 
@@ -89,10 +98,12 @@ export async function findForecast(
   userId: string,
   id: string,
   now: number,
-): Promise<string> {
-  const stored = await forecastsOf(db, userId).where('id', '=', asId(id)).executeTakeFirst();
-  if (!stored) throw new ApiError('not_found', 'That forecast is not here.');
-  return asJson(stored, now);
+): Promise<Forecast | undefined> {
+  const stored = await forecastsOf(db, userId)
+    .select('body')
+    .where('id', '=', asId(id))
+    .executeTakeFirst();
+  return stored && opened(stored, now);
 }
 
 export async function listForecasts(
@@ -100,29 +111,30 @@ export async function listForecasts(
   userId: string,
   { limit = DEFAULT_PAGE, cursor }: PageQuery,
   now: number,
-): Promise<string> {
+): Promise<ForecastPage> {
   let query = forecastsOf(db, userId)
+    .select('body')
     .orderBy('id', 'desc')
     .limit(limit + 1);
   if (cursor) query = query.where('id', '<', cursor);
   const { rows, nextCursor } = pageOf(await query.execute(), limit);
-  const forecasts = rows.map((row) => asJson(row, now));
-  return `{"forecasts":[${forecasts.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+  return { forecasts: rows.map((row) => opened(row, now)), nextCursor };
 }
 
 /** Lets a device follow deletions and changes without fetching the forecasts again. */
 export async function forecastIndex(db: Database, userId: string): Promise<ForecastIndex> {
-  const rows = db.selectFrom('forecasts').select('id').where('user_id', '=', userId);
-  return { forecasts: await rows.orderBy('id', 'desc').execute() };
+  return { forecasts: await forecastsOf(db, userId).orderBy('id', 'desc').execute() };
 }
 
-/** The latest forecast for the ride that starts soonest. */
-export async function nextRide(db: Database, userId: string, now: number): Promise<string> {
-  const stored = await forecastsOf(db, userId)
-    .where('start_at', '>=', instantOf(now - START_GRACE_MS))
-    .orderBy('start_at')
-    .orderBy('id', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return `{"forecast":${stored ? asJson(stored, now) : null}}`;
+/** No quota comes back. */
+export function deleteForecast(db: Database, userId: string, id: string): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    const deleted = await trx
+      .deleteFrom('forecasts')
+      .where('user_id', '=', userId)
+      .where('id', '=', asId(id))
+      .returning(['user_id', 'route_id', 'digest'])
+      .executeTakeFirstOrThrow(forecastNotFound);
+    await replanRide(trx, deleted);
+  });
 }

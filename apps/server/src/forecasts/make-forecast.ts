@@ -1,64 +1,63 @@
 import {
   advise,
-  defaultDurationMin,
-  Figures,
-  joinedCourse,
-  layOutRide,
-  originHazards,
+  BETTER_START_REACH_MS,
+  betterStart,
+  betterStartInWords,
+  hoursRidden,
+  originCautions,
+  preferencesKey,
   WeatherGap,
   weatherRequests,
   wordAdvice,
   type Advice,
+  type Leg,
+  type OtherStart,
+  type PointForecast,
   type Ride,
-  type RideLayout,
 } from '@cwg/advice';
 import { instantOf, type Forecast, type ForecastRequest, type WeatherOrigin } from '@cwg/contracts';
-import moment from 'moment-timezone';
 import { v7 as orderedId } from 'uuid';
 import type { Rider } from '../accounts/sessions';
-import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';
-import { storedCourse, storedLayout } from '../routes/stored-geometry';
 import type { Services } from '../services';
-import { WeatherUnavailable, type WeatherSource } from '../weather/weather-source';
+import {
+  WeatherUnavailable,
+  type RideWeather,
+  type WeatherSource,
+} from '../weather/weather-source';
+import type { RequestedRide } from './requested-ride';
 
-export type FreshForecast = Omit<Forecast, 'stale'>;
-
-export interface PlannedRoute {
-  name: string;
-  layout: RideLayout;
+interface Advised {
+  advice: Advice;
+  better: OtherStart | undefined;
+  origin: WeatherOrigin;
 }
 
-export async function plannedRoute(
-  db: Database,
-  userId: string,
-  { routeId, direction, joinKm }: ForecastRequest,
-): Promise<PlannedRoute> {
-  if (joinKm === undefined) return storedLayout(db, userId, routeId, direction);
-  const { name, course } = await storedCourse(db, userId, routeId);
-  const ahead = joinedCourse(course, direction, joinKm);
-  if (!ahead) throw new ApiError('invalid', 'That is the end of the route. Ride it the other way.');
-  return { name, layout: layOutRide(ahead) };
+function along(weather: RideWeather, leg: Leg, leewayMs?: number): Promise<PointForecast[]> {
+  return Promise.all(
+    weatherRequests(leg, leewayMs).map(({ lat, lon, from, to }) =>
+      weather.getHourlyPointForecast(lat, lon, from, to),
+    ),
+  );
 }
 
-async function adviseOn(
-  ride: Ride,
-  source: WeatherSource | null,
-): Promise<[Advice, WeatherOrigin]> {
+async function adviseOn(ride: Ride, source: WeatherSource | null, now: number): Promise<Advised> {
   try {
     if (!source) throw new WeatherUnavailable('This server has no weather data yet.');
-    const requests = weatherRequests(ride);
-    const weather = await source.forRide({
-      places: requests,
-      from: Math.min(...requests.map(({ from }) => from)),
-      to: Math.max(...requests.map(({ to }) => to)),
-    });
-    const forecasts = await Promise.all(
-      requests.map(async ({ lat, lon, from, to }) =>
-        weather.getHourlyPointForecast(lat, lon, from, to),
-      ),
-    );
-    return [advise(ride, forecasts), weather.origin];
+    const places = ride.legs.flatMap(({ layout }) => layout.stations);
+    const weather = await source.forRide({ places, ...hoursRidden(ride.legs) });
+    const advice = advise(ride, await Promise.all(ride.legs.map((leg) => along(weather, leg))));
+    const { drawbacks } = advice;
+    const better =
+      drawbacks.avoidable.length > 0
+        ? betterStart(
+            ride,
+            drawbacks,
+            await along(weather, ride.legs[0], BETTER_START_REACH_MS),
+            now,
+          )
+        : undefined;
+    return { advice, better, origin: weather.origin };
   } catch (error) {
     if (!(error instanceof WeatherUnavailable || error instanceof WeatherGap)) throw error;
     throw new ApiError('weather_unavailable', error.message);
@@ -67,44 +66,42 @@ async function adviseOn(
 
 export async function makeForecast(
   services: Services,
-  { user, preferences, deviceId, timeZone }: Rider,
-  { name, layout }: PlannedRoute,
-  request: ForecastRequest,
-): Promise<FreshForecast> {
-  const { routeId, effort, direction } = request;
-  const startAt = Date.parse(request.startAt);
-  const durationMin =
-    request.durationMin ?? defaultDurationMin(layout.distanceKm, effort, preferences);
-  const ride = { layout, startAt, durationMin, effort, preferences };
-  const [advice, weather] = await adviseOn(ride, services.weather);
-
+  { user, deviceId }: Rider,
+  { route, ride, figures }: RequestedRide,
+  { routeId, effort, direction, joinKm, stops }: ForecastRequest,
+): Promise<Forecast> {
+  const { advice, better, origin } = await adviseOn(ride, services.weather, services.now());
   const now = services.now();
-  advice.hazards.push(...originHazards(weather, now));
-  const zone = moment.tz.zone(timeZone)!;
-  const figures = new Figures({
-    units: preferences.units,
-    clock24: preferences.units === 'metric',
-    startAt: instantOf(startAt),
-    utcOffsetMin: (time) => -zone.utcOffset(time),
-  });
+  const cautions = [...advice.cautions, ...originCautions(origin, now)];
+  const [{ durationMin, durationIsDefault, layout }] = ride.legs;
+  const [out, rideHome] = advice.legs;
+  const betterAt = better && instantOf(better.startAt);
   return {
     id: orderedId(),
     userId: user.id,
     routeId,
-    routeName: name,
+    routeName: route.name,
+    timeZone: route.timeZone,
     deviceId,
-    startAt: instantOf(startAt),
     durationMin,
+    durationIsDefault,
     distanceKm: layout.distanceKm,
     effort,
     direction,
+    joinKm,
+    stops: stops?.length ? stops : undefined,
+    preferencesKey: preferencesKey(ride),
     createdAt: instantOf(now),
     fetchedAt: instantOf(now),
-    weather,
-    start: advice.start,
-    segments: advice.segments,
-    samples: advice.samples,
-    outline: layout.outline,
-    recommendation: wordAdvice(advice, figures),
+    stale: false,
+    weather: origin,
+    ...out!,
+    rideHome,
+    betterStart: better && {
+      startAt: betterAt!,
+      avoids: better.avoids,
+      message: betterStartInWords(betterAt!, better.avoids, figures),
+    },
+    recommendation: wordAdvice({ ...advice, cautions }, figures),
   };
 }

@@ -1,34 +1,20 @@
-import { isWet, round } from '@cwg/advice';
+import { round } from '@cwg/advice';
 import { GARMENTS, type Garment, type Pattern } from '@cwg/contracts';
 import { sql } from 'kysely';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';
 import { asId } from '../http/input';
-import type { FreshForecast } from './make-forecast';
+import type { Digest } from './digest';
 
 const RECENT_FORECASTS = 10;
 const TOP_ITEMS = 4;
 
-interface Digest {
-  startTempC: number;
-  rain: boolean;
-  items: Garment[];
-}
-
-export function digestOf({ start, samples, recommendation }: FreshForecast): Digest {
-  return {
-    startTempC: start.tempC,
-    rain: isWet(start) || samples.some(isWet),
-    items: recommendation.items.map(({ item }) => item),
-  };
-}
-
-function patternFrom(routeId: string, routeName: string, digests: readonly Digest[]): Pattern {
+function patternFrom(routeId: string, digests: readonly Digest[]): Pattern {
   const times = (item: Garment): number => digests.filter((d) => d.items.includes(item)).length;
   const totalC = digests.reduce((sum, { startTempC }) => sum + startTempC, 0);
   return {
     routeId,
-    routeName,
+    routeName: digests[0]!.routeName,
     forecastCount: digests.length,
     averageStartTempC: round(totalC / digests.length, 1),
     rainyCount: digests.filter(({ rain }) => rain).length,
@@ -46,7 +32,7 @@ export async function listPatterns(
 ): Promise<Pattern[]> {
   let ranked = db
     .selectFrom('forecasts')
-    .select(['id', 'route_id', 'route_name', 'digest'])
+    .select(['id', 'route_id', 'digest'])
     .select(sql<number>`row_number() over (partition by route_id order by id desc)`.as('recency'))
     .where('user_id', '=', userId);
   if (routeId !== undefined) ranked = ranked.where('route_id', '=', asId(routeId));
@@ -57,12 +43,11 @@ export async function listPatterns(
     .orderBy('id', 'desc')
     .execute();
 
-  const routes = new Map<string, { name: string; digests: Digest[] }>();
-  for (const { route_id, route_name, digest } of rows) {
-    if (!routes.has(route_id)) routes.set(route_id, { name: route_name, digests: [] });
-    routes.get(route_id)!.digests.push(JSON.parse(digest) as Digest);
+  const routes = new Map<string, Digest[]>();
+  for (const { route_id, digest } of rows) {
+    routes.set(route_id, [...(routes.get(route_id) ?? []), JSON.parse(digest) as Digest]);
   }
-  return [...routes].map(([id, { name, digests }]) => patternFrom(id, name, digests));
+  return [...routes].map(([id, digests]) => patternFrom(id, digests));
 }
 
 export async function patternOf(db: Database, userId: string, routeId: string): Promise<Pattern> {

@@ -1,4 +1,4 @@
-import { distanceKm, type WeatherHour, type LatLon } from '@cwg/advice';
+import { distanceKm, type LatLon, type PointForecast, type WeatherHour } from '@cwg/advice';
 import { readFileSync } from 'node:fs';
 import type { Logger } from 'pino';
 import { z } from 'zod';
@@ -9,6 +9,7 @@ const valuesSchema = z.object({
   tempC: z.number(),
   windKmh: z.number().min(0),
   windFromDeg: z.number(),
+  gustKmh: z.number().min(0).optional(),
   precipProbPct: z.number().min(0).max(100),
   precipMmH: z.number().min(0),
   humidityPct: z.number().min(0).max(100).nullable(),
@@ -39,12 +40,30 @@ function readFixture(path: string, log: Logger): Fixture {
   }
 }
 
-function valuesAt(fixture: Fixture, place: LatLon, hour: number): WeatherHour & Partial<Fixture> {
-  const applying = fixture.overrides.filter(
-    ({ from = -Infinity, to = Infinity, near }) =>
-      from <= hour && hour < to && (!near || distanceKm(near, place) <= near.km),
-  );
-  return Object.assign({ time: hour }, fixture, ...applying);
+function forecastAt(fixture: Fixture, place: LatLon, from: number, to: number): PointForecast {
+  const here = fixture.overrides.filter(({ near }) => !near || distanceKm(near, place) <= near.km);
+  const valuesAt = (hour: number): Fixture => {
+    const applying = here.filter(
+      (one) => (one.from ?? hour) <= hour && hour < (one.to ?? Infinity),
+    );
+    return applying.length > 0 ? Object.assign({}, fixture, ...applying) : fixture;
+  };
+  const hours = wholeHours(from, to).map((time): WeatherHour => {
+    const { tempC, windKmh, windFromDeg, gustKmh, precipProbPct, precipMmH, humidityPct, uvIndex } =
+      valuesAt(time);
+    return {
+      time,
+      tempC,
+      windKmh,
+      windFromDeg,
+      gustKmh,
+      precipProbPct,
+      precipMmH,
+      humidityPct,
+      uvIndex,
+    };
+  });
+  return { hours, elevationM: valuesAt(to).elevationM };
 }
 
 /** The stand-in for tests: fixed values from a JSON file, read afresh for each forecast. */
@@ -54,10 +73,7 @@ export function fixtureWeather(path: string, log: Logger): WeatherSource {
       const fixture = readFixture(path, log);
       return {
         origin: { source: 'fixture' },
-        getHourlyPointForecast(lat, lon, from, to) {
-          const hours = wholeHours(from, to).map((hour) => valuesAt(fixture, { lat, lon }, hour));
-          return { hours, elevationM: hours[0]?.elevationM };
-        },
+        getHourlyPointForecast: (lat, lon, from, to) => forecastAt(fixture, { lat, lon }, from, to),
       };
     },
   };

@@ -18,10 +18,12 @@ function sampleHour(lat: number, lon: number, time: number): WeatherHour {
   const afternoon = cycle(24, noon + 3);
   const shower = Math.max(0, 0.55 * drift(53) + 0.45 * drift(11));
   const sun = Math.max(0, cycle(24, noon)) * Math.cos(lat * RADIANS) * (1 + 0.8 * summer);
+  const windKmh = 13 + 7 * drift(41) + 4 * afternoon;
   return {
     time,
     tempC: 29 - 0.33 * Math.abs(lat) + 10 * summer + 5 * afternoon + 3 * drift(97) - 2 * shower,
-    windKmh: 13 + 7 * drift(41) + 4 * afternoon,
+    windKmh,
+    gustKmh: windKmh * (1.4 + 0.5 * shower),
     windFromDeg: compassDegrees(250 + 80 * drift(71)),
     precipProbPct: 90 * shower ** 1.5,
     precipMmH: 7 * Math.max(0, shower - 0.5),

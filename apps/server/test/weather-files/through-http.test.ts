@@ -68,7 +68,8 @@ describe.skipIf(!hasSamples).each(RIDES)('a ride inside %s', (name, node) => {
     const total = valuesOf('0/1/8').at(-1);
     expect(total.value).toBeGreaterThan(1);
     let sum = 0;
-    for (let hour = 0; hour < total.hour; hour++) sum += (await forecastAt(hour)).start.precipMmH;
+    for (let hour = 0; hour < total.hour; hour++)
+      sum += (await forecastAt(hour + 0.5)).start.precipMmH;
     // Each hour is rounded, and a rounding dip in the totals counts as a dry hour.
     expect(Math.abs(sum / total.value - 1)).toBeLessThan(0.02);
   });

@@ -3,42 +3,45 @@ import { round } from '../round';
 import { bearingOf } from './bearing';
 import { cutCourse, firstPoint, lastPoint } from './course';
 import { longDescents } from './descents';
+import { groundOf, type Ground } from './ground';
 import { encodeOutline } from './outline';
 import { flatEquivalentKm } from './pace';
 import { distanceKm, type LatLon } from './sphere';
 
 /** Raise it with any change to what `layOutRide` gives, and stored layouts are rebuilt. */
-export const LAYOUT_VERSION = 1;
+export const LAYOUT_VERSION = 2;
 
 const SEGMENT_KM = 5;
 const MAX_SEGMENTS = 60;
 const SHORTEST_REMAINDER_KM = 0.5;
 const SHARED_FETCH_KM = 2;
-const CLEAR_SLOPE_M_PER_KM = 30;
-const CLEAR_HEIGHT_M = 50;
 
-/** A place where the weather is read. */
-export interface Waypoint extends CoursePoint {
-  bearingDeg: number;
+/** Somewhere that the weather is read. */
+export interface Place {
+  km: number;
+  eleM: number | null;
   /** The index, in `stations`, of the place whose weather it uses. */
   station: number;
-  terrain: 'plain' | 'climb' | 'descent';
-  /** How much of the ride's duration has passed here, from 0 to 1. */
-  timeShare: number;
 }
 
-export interface DescentTop extends Waypoint {
-  bottom: { km: number; timeShare: number };
+export interface Waypoint extends Place, LatLon {
+  bearingDeg: number;
 }
+
+/** The ground up to a place, from the road before it. */
+export interface Road extends Place, Ground {}
 
 /** All that a forecast needs of a route, whatever its point count. */
 export interface RideLayout {
   distanceKm: number;
   /** Riding time as a multiple of the same distance on the flat. */
   hillFactor: number;
+  /** Null when the route has no heights. */
+  highestM: number | null;
   /** The start, then the end of each segment. */
   waypoints: Waypoint[];
-  descents: DescentTop[];
+  /** The segments, cut again at the top and the bottom of each long descent. */
+  roads: Road[];
   stations: LatLon[];
   outline: string[][];
 }
@@ -52,57 +55,56 @@ function segmentCuts(totalKm: number): number[] {
   return Array.from({ length: count - 1 }, (_, index) => round((index + 1) * lengthKm, 3));
 }
 
-function terrainOf(stretch: Course): Waypoint['terrain'] {
-  const riseM = stretch.pieces.reduce((sum, piece) => {
-    const [from, to] = [piece[0]!.eleM, piece.at(-1)!.eleM];
-    return from === null || to === null ? sum : sum + to - from;
-  }, 0);
-  const lengthKm = lastPoint(stretch).km - firstPoint(stretch).km;
-  if (Math.abs(riseM) < Math.max(CLEAR_HEIGHT_M, CLEAR_SLOPE_M_PER_KM * lengthKm)) return 'plain';
-  return riseM > 0 ? 'climb' : 'descent';
-}
-
 export function hillFactorOf(course: Course): number {
   return round(flatEquivalentKm(course) / lastPoint(course).km, 3);
 }
 
-export function layOutRide(course: Course): RideLayout {
-  const totalKm = lastPoint(course).km;
-  const stations: LatLon[] = [];
-  const waypoint = (point: CoursePoint, road: Course, timeShare: number): Waypoint => {
-    const { lat, lon, eleM } = point;
-    let station = stations.findIndex((other) => distanceKm(other, point) <= SHARED_FETCH_KM);
-    if (station < 0) station = stations.push({ lat, lon }) - 1;
-    const [bearingDeg, terrain] = [bearingOf(road), terrainOf(road)];
-    return { km: round(point.km, 3), lat, lon, eleM, bearingDeg, station, terrain, timeShare };
-  };
+function highestOf({ pieces }: Course): number | null {
+  const highest = pieces.flat().reduce((most, { eleM }) => Math.max(most, eleM ?? most), -Infinity);
+  return highest === -Infinity ? null : round(highest);
+}
 
-  const segments = cutCourse(course, segmentCuts(totalKm));
+export function layOutRide(course: Course): RideLayout {
+  const totalKm = round(lastPoint(course).km, 3);
+  const stations: LatLon[] = [];
+  const placeAt = (point: CoursePoint): Place => {
+    let station = stations.findIndex((other) => distanceKm(other, point) <= SHARED_FETCH_KM);
+    if (station < 0) station = stations.push({ lat: point.lat, lon: point.lon }) - 1;
+    return { km: round(point.km, 3), eleM: point.eleM, station };
+  };
+  const waypoint = (point: CoursePoint, segment: Course): Waypoint => ({
+    ...placeAt(point),
+    lat: point.lat,
+    lon: point.lon,
+    bearingDeg: bearingOf(segment),
+  });
+
+  const cuts = segmentCuts(lastPoint(course).km);
+  const segments = cutCourse(course, cuts);
   const waypoints = [
-    waypoint(firstPoint(course), segments[0]!, 0),
-    ...segments.map((road) => waypoint(lastPoint(road), road, lastPoint(road).km / totalKm)),
+    waypoint(firstPoint(course), segments[0]!),
+    ...segments.map((segment) => waypoint(lastPoint(segment), segment)),
   ];
 
-  const drops = longDescents(course);
-  const edges = drops.flatMap(({ topKm, bottomKm }) => [topKm, bottomKm]);
-  const parts = drops.length > 0 ? cutCourse(course, edges) : [];
-  let soFar = 0;
-  const partEnds = parts.map((part) => (soFar += flatEquivalentKm(part)));
-  const shareAfter = (part: number): number => partEnds[part]! / soFar;
-  const descents = drops.map(({ bottomKm }, index): DescentTop => {
-    const road = parts[2 * index + 1]!;
-    return {
-      ...waypoint(firstPoint(road), road, shareAfter(2 * index)),
-      terrain: 'descent',
-      bottom: { km: round(bottomKm, 3), timeShare: shareAfter(2 * index + 1) },
-    };
+  const drops = longDescents(course).map(({ topKm, bottomKm }) => ({
+    topKm: round(topKm, 3),
+    bottomKm: round(bottomKm, 3),
+  }));
+  const edges = [...new Set([...cuts, ...drops.flatMap((drop) => [drop.topKm, drop.bottomKm])])]
+    .filter((km) => km > 0 && km < totalKm)
+    .sort((a, b) => a - b);
+  const roads = (edges.length === cuts.length ? segments : cutCourse(course, edges)).map((road) => {
+    const end = placeAt(lastPoint(road));
+    const isDescent = drops.some(({ topKm, bottomKm }) => topKm < end.km && end.km <= bottomKm);
+    return { ...end, ...groundOf(road, isDescent) };
   });
 
   return {
-    distanceKm: round(totalKm, 3),
+    distanceKm: totalKm,
     hillFactor: hillFactorOf(course),
+    highestM: highestOf(course),
     waypoints,
-    descents,
+    roads,
     stations,
     outline: encodeOutline(segments),
   };

@@ -1,44 +1,51 @@
 import { HOUR_MS, MINUTE_MS } from '@cwg/contracts';
 import { getPosition, getTimes } from 'suncalc';
-import type { LatLon } from '../geometry/sphere';
-import type { Reading } from './readings';
+import type { Leg } from '../ride';
 
 /** The sun's apparent height at the library's own sunset, which also serves in polar night. */
 const SUNSET_DEG = getPosition(getTimes(new Date(0), 0, 0).sunset!, 0, 0).altitude;
+/** The sun sinks 15° an hour at most. The rest allows for riding east, and for refraction. */
+const FASTEST_DEG_PER_MS = 20 / HOUR_MS;
+const SHORTEST_STEP_MS = 10 * MINUTE_MS;
 
 export interface DarkSpell {
   from: number;
-  /** Null when it is still dark at the finish. */
-  until: number | null;
+  until: number;
 }
 
-function isDark(time: number, { lat, lon }: LatLon): boolean {
-  return getPosition(new Date(time), lat, lon).altitude < SUNSET_DEG;
-}
-
-function turningTime(before: number, after: number, place: LatLon, toDark: boolean): number {
-  while (after - before > MINUTE_MS / 4) {
-    const middle = Math.round((before + after) / 2);
-    if (isDark(middle, place) === toDark) after = middle;
-    else before = middle;
-  }
-  return after;
-}
-
-/** The first part of the ride between sunset and sunrise, if there is one. */
-export function firstDarkSpell(along: readonly Reading[]): DarkSpell | null {
-  const start = along[0]!;
-  let time = start.time;
-  let from = isDark(time, start.place) ? time : null;
-  for (const { time: readingTime, place } of along) {
-    // Hourly steps, so that a slow ride cannot pass a whole night between two readings.
-    while (time < readingTime) {
-      const next = Math.min(readingTime, time + HOUR_MS);
-      const dark = isDark(next, place);
-      if (from === null && dark) from = turningTime(time, next, place, true);
-      if (from !== null && !dark) return { from, until: turningTime(time, next, place, false) };
-      time = next;
+/** The parts of a leg between sunset and sunrise. A planned stop is no part of it. */
+export function darkSpells({ clock, layout, startAt, finishAt }: Leg): DarkSpell[] {
+  const sunHeight = (time: number): number => {
+    const { from } = clock.find(({ toTime }) => toTime >= time)!;
+    const { lat, lon } = layout.stations[from.station]!;
+    return getPosition(new Date(time), lat, lon).altitude - SUNSET_DEG;
+  };
+  const turningTime = (before: number, after: number, toDark: boolean): number => {
+    while (after - before > MINUTE_MS / 2) {
+      const middle = Math.round((before + after) / 2);
+      if (sunHeight(middle) < 0 === toDark) after = middle;
+      else before = middle;
     }
+    return after;
+  };
+
+  let height = sunHeight(startAt);
+  const spells: DarkSpell[] = height < 0 ? [{ from: startAt, until: finishAt }] : [];
+  for (let time = startAt; time < finishAt;) {
+    const step = Math.max(SHORTEST_STEP_MS, Math.abs(height) / FASTEST_DEG_PER_MS);
+    const next = Math.min(finishAt, time + Math.round(step));
+    const wasDark = height < 0;
+    height = sunHeight(next);
+    if (height < 0 && !wasDark)
+      spells.push({ from: turningTime(time, next, true), until: finishAt });
+    if (height >= 0 && wasDark) spells.at(-1)!.until = turningTime(time, next, false);
+    time = next;
   }
-  return from === null ? null : { from, until: null };
+  return spells.filter(({ from, until }) =>
+    clock.some(({ fromTime, toTime }) => fromTime < until && from <= toTime),
+  );
+}
+
+export function darkMinutes(spells: readonly DarkSpell[]): number {
+  return spells.reduce((sum, { from, until }) => sum + until - from, 0) / MINUTE_MS;
 }

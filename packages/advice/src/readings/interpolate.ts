@@ -1,31 +1,49 @@
+import { HOUR_MS } from '@cwg/contracts';
 import { compassDegrees, turn } from '../geometry/sphere';
-import type { WeatherHour } from '../hourly-weather';
+import type { PointForecast, WeatherHour } from '../hourly-weather';
 
 /** The hourly forecast does not reach a time that the ride needs. */
 export class WeatherGap extends Error {}
 
-export function weatherAt(hours: readonly WeatherHour[], time: number): WeatherHour {
-  const next = hours.findIndex((hour) => hour.time >= time);
-  const after = hours[next];
-  if (after?.time === time) return after;
-  const before = hours[next - 1];
-  if (!before || !after) throw new WeatherGap('The weather data does not cover the whole ride.');
+export function reaches({ hours }: PointForecast, time: number): boolean {
+  return hours.length > 0 && hours[0]!.time <= time && time <= hours.at(-1)!.time;
+}
 
-  const share = (time - before.time) / (after.time - before.time);
-  const mix = (from: number, to: number): number => from + share * (to - from);
+function mix(from: number, to: number, share: number): number {
+  return from + share * (to - from);
+}
+
+export function weatherAt(forecast: PointForecast, time: number): WeatherHour {
+  if (!reaches(forecast, time)) {
+    throw new WeatherGap('The weather data does not cover the whole ride.');
+  }
+  const { hours, rainIsAtHalfPast } = forecast;
+  const position = (time - hours[0]!.time) / HOUR_MS;
+  const before = hours[Math.floor(position)]!;
+  const after = hours[Math.ceil(position)]!;
+  const share = position % 1;
+
+  const rainPosition = rainIsAtHalfPast ? Math.max(0, position - 0.5) : position;
+  const rainBefore = hours[Math.floor(rainPosition)]!;
+  const rainAfter = hours[Math.ceil(rainPosition)]!;
   return {
     time,
-    tempC: mix(before.tempC, after.tempC),
-    windKmh: mix(before.windKmh, after.windKmh),
+    tempC: mix(before.tempC, after.tempC, share),
+    windKmh: mix(before.windKmh, after.windKmh, share),
     windFromDeg: compassDegrees(
       before.windFromDeg + share * turn(before.windFromDeg, after.windFromDeg),
     ),
-    precipProbPct: mix(before.precipProbPct, after.precipProbPct),
-    precipMmH: mix(before.precipMmH, after.precipMmH),
+    // Where only one of the two hours has gusts, the other's are at least its wind.
+    gustKmh:
+      before.gustKmh === undefined && after.gustKmh === undefined
+        ? undefined
+        : mix(before.gustKmh ?? before.windKmh, after.gustKmh ?? after.windKmh, share),
+    precipProbPct: mix(rainBefore.precipProbPct, rainAfter.precipProbPct, rainPosition % 1),
+    precipMmH: mix(rainBefore.precipMmH, rainAfter.precipMmH, rainPosition % 1),
     humidityPct:
       before.humidityPct === null || after.humidityPct === null
         ? null
-        : mix(before.humidityPct, after.humidityPct),
-    uvIndex: mix(before.uvIndex, after.uvIndex),
+        : mix(before.humidityPct, after.humidityPct, share),
+    uvIndex: mix(before.uvIndex, after.uvIndex, share),
   };
 }

@@ -1,4 +1,4 @@
-import type { Garment } from '@cwg/contracts';
+import { isGarment, type Garment } from '@cwg/contracts';
 
 const NAMES: Record<Garment, [name: string, article?: 'a']> = {
   jacket: ['jacket', 'a'],
@@ -12,6 +12,10 @@ const NAMES: Record<Garment, [name: string, article?: 'a']> = {
   'knee-warmers': ['knee warmers'],
   overshoes: ['overshoes'],
   'full-gloves': ['full gloves'],
+  'light-gloves': ['light gloves'],
+  'warm-socks': ['warm socks'],
+  headband: ['headband', 'a'],
+  'face-cover': ['face cover', 'a'],
   'arm-warmers': ['arm warmers'],
   cap: ['cap', 'a'],
   'neck-warmer': ['neck warmer', 'a'],
@@ -22,8 +26,17 @@ const NAMES: Record<Garment, [name: string, article?: 'a']> = {
   lights: ['lights'],
 };
 
-export function garmentName(garment: Garment): string {
-  return NAMES[garment][0];
+/** A garment from a newer release is called by its id. */
+export function garmentName(garment: string): string {
+  return isGarment(garment) ? NAMES[garment][0] : garment.replaceAll('-', ' ');
+}
+
+export function garmentList(garments: readonly string[], joiner?: 'and' | 'or'): string {
+  return inWords(garments.map(garmentName), joiner);
+}
+
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function withArticle(garment: Garment): string {

@@ -1,6 +1,7 @@
-import type { Fit, RecommendedItem, Remark } from '@cwg/contracts';
+import type { Fit, Garment, RecommendedItem, Remark } from '@cwg/contracts';
+import { isShell } from '../garments/traits';
 import type { Figures } from './figures';
-import { garmentName, inWords, withArticle } from './garment-names';
+import { capitalised, garmentList, garmentName, inWords, withArticle } from './garment-names';
 
 const FIT: Record<Fit, string> = {
   equal: '',
@@ -9,39 +10,71 @@ const FIT: Record<Fit, string> = {
   wetter: ' It will not keep you as dry.',
 };
 
-function sentenceFor(remark: Remark, figures: Figures): string {
+const EVERYDAY = {
+  raincoat: 'a raincoat',
+  coat: 'a coat',
+  'light-jacket': 'a light jacket',
+  trousers: 'trousers',
+  gloves: 'gloves',
+  hat: 'a hat',
+};
+
+const DEEP_WINTER: Partial<Record<Garment, string>> = {
+  jacket: 'Your most insulated, with room for a fleece under it.',
+  'base-layer': 'Thick wool, with long sleeves.',
+  tights: 'Fleece-lined, with a windproof front.',
+  'full-gloves': 'Lobster gloves or mittens.',
+};
+
+export function remarkInWords(item: Garment, remark: Remark, figures: Figures): string {
   switch (remark.kind) {
     case 'substitute': {
-      const others = inWords(remark.with.map(garmentName));
+      const others = garmentList(remark.with);
       const place = others
         ? `With your ${others}, in place of ${withArticle(remark.of)}.`
         : `In place of ${withArticle(remark.of)}.`;
       return place + FIT[remark.fit];
     }
-    case 'other-will-do':
-      return `Your ${garmentName(remark.other)} will do instead.`;
-    case 'replaces-packable-vest':
-      return 'Take it instead of the packable vest.';
-    case 'easier-way':
-      return remark.instead.length > 0
-        ? `Awkward to change by the road. Easier: ${inWords(remark.instead.map(withArticle))} instead.`
-        : 'Awkward to change by the road. Easier: wear all the way, and unzip when warm.';
-    case 'can-open':
-      return `Not worth a stop, but you can open up or do without around ${figures.time(remark.at)}.`;
+    case 'one-shell':
+      if (remark.other !== 'jacket') {
+        return `To take one shell only, your ${garmentName(remark.other)} can do both jobs.`;
+      }
+      return item === 'rain-jacket'
+        ? 'If your jacket is waterproof, that one can do both jobs.'
+        : 'To take one shell only, unzip the jacket: it can do both jobs.';
+    case 'near-the-line':
+      return remark.other === 'shorts'
+        ? 'Right on the line: either tights, or shorts with knee warmers, will do.'
+        : 'Right on the line: either these or tights will do.';
     case 'also-descending':
       return `Also for descending, when it feels like ${figures.of('temperature', remark.feelsLikeC)}.`;
-    case 'insulated':
-      return 'Choose the insulated kind.';
-    case 'descent-only':
-      return 'For the descent: take off at the bottom if you ride on.';
+    case 'warm-from':
+      return isShell(item)
+        ? `Not worth a stop: unzip it from about ${figures.time(remark.at)}.`
+        : `Not worth a stop, but you can do without from about ${figures.time(remark.at)}.`;
+    case 'warm-until':
+      return isShell(item)
+        ? `Warm at first: leave it unzipped until about ${figures.time(remark.at)}.`
+        : `Warm at first: you can do without until about ${figures.time(remark.at)}.`;
+    case 'everyday': {
+      const clothes = inWords(remark.clothes.map((one) => EVERYDAY[one])) || 'everyday clothes';
+      return `${capitalised(clothes)} will do for a ride this short.`;
+    }
     case 'rain-first':
-      return 'The rain comes early, so start dressed for it. Take off if it stays dry.';
+      return 'The rain comes early, so start dressed for it.';
+    case 'wetter-inside':
+      return 'While the air is this warm, it is wetter inside it than out. Put it on if you get cold.';
+    case 'reflective':
+      return 'Over an hour in the dark: wear something reflective too.';
   }
 }
 
-export function noteFor(
-  { remarks }: Pick<RecommendedItem, 'remarks'>,
-  figures: Figures,
-): string | undefined {
-  return remarks.map((remark) => sentenceFor(remark, figures)).join(' ') || undefined;
+type Noted = Pick<RecommendedItem, 'coveredBy' | 'weight'> & { remarks: readonly Remark[] };
+
+export function noteFor(item: Garment, noted: Noted, figures: Figures): string | undefined {
+  const { coveredBy, weight, remarks } = noted;
+  if (coveredBy) return `Your ${garmentList(coveredBy)} will do instead.`;
+  const sentences = remarks.map((remark) => remarkInWords(item, remark, figures));
+  if (weight === 'deep-winter') sentences.unshift(DEEP_WINTER[item]!);
+  return sentences.join(' ') || undefined;
 }

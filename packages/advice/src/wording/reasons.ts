@@ -1,11 +1,7 @@
-import {
-  GARMENT_SLOTS,
-  type Cause,
-  type Feel,
-  type Garment,
-  type RecommendedItem,
-} from '@cwg/contracts';
+import { GARMENT_SLOTS, type Cause, type Feel, type Garment } from '@cwg/contracts';
 import type { Figures } from './figures';
+import { garmentList } from './garment-names';
+import { showerName, showersInWords } from './showers';
 
 interface FeelWords {
   feels: string;
@@ -15,32 +11,57 @@ interface FeelWords {
   there: string;
 }
 
-const GROUND: Record<Feel['ground'], string> = {
+type Sentences = Partial<Record<Garment, (words: FeelWords) => string>>;
+
+const GROUND: Record<Exclude<Feel['ground'], 'flat-pace'>, string> = {
   plain: '',
   climb: 'on the climb ',
+  downhill: 'going downhill ',
   descent: 'on the descent ',
   headwind: 'into the headwind ',
+  'setting-off': 'setting off again ',
 };
 
 const plainly = ({ feels, there }: FeelWords): string => `Feels like ${feels} ${there}`;
+const atBest = ({ feels }: FeelWords): string => `The best you own for a real-feel of ${feels}`;
+const legCover = ({ feels }: FeelWords): string =>
+  `Legs need full cover with a real-feel of ${feels}`;
 
-/** The same reading decides most of a list, so each garment gives its own side of it. */
-const COLD: Partial<Record<Garment, (words: FeelWords) => string>> = {
+/**
+ * The same reading decides most of a list, so each garment gives its own side of it. A sentence
+ * belongs to the garment worn, and so is true of a substitute too.
+ */
+const COLD: Sentences = {
+  jersey: atBest,
+  shorts: atBest,
   'long-sleeve-jersey': ({ feels }) => `Too cold for bare arms when it feels like ${feels}`,
   'base-layer': ({ air }) => `A warm first layer, for air of ${air}`,
-  tights: ({ feels }) => `Legs need full cover with a real-feel of ${feels}`,
+  tights: legCover,
+  'leg-warmers': legCover,
   'knee-warmers': ({ feels }) => `Knees stiffen with a real-feel of ${feels}`,
   overshoes: ({ feels }) => `Toes go numb first when it feels like ${feels}`,
+  'warm-socks': ({ feels }) => `Pedalling does not warm your feet, and it feels like ${feels}`,
   'full-gloves': ({ air, airSpeed }) => `Your fingers meet ${airSpeed} of air at ${air}`,
+  'light-gloves': ({ feels }) => `Bare fingers stiffen when it feels like ${feels}`,
   'arm-warmers': ({ feels, there }) => `Bare arms would feel ${feels} ${there}`,
   cap: ({ feels }) => `Covers your ears, under the helmet, at ${feels} real-feel`,
-  'neck-warmer': ({ airSpeed }) => `Seals your collar against ${airSpeed} of cold air`,
+  headband: ({ feels }) => `Keeps the wind off your ears at ${feels} real-feel`,
+  'neck-warmer': ({ airSpeed }) => `Keeps out ${airSpeed} of cold air`,
+  'face-cover': ({ feels }) => `Bare cheeks and nose would feel ${feels}`,
 };
 
-const DESCENDING: typeof COLD = {
-  'full-gloves': ({ feels, there }) => `Braking fingers feel ${feels} ${there}`,
+const fingers = ({ feels, there }: FeelWords): string => `Braking fingers feel ${feels} ${there}`;
+const ears = ({ feels, there }: FeelWords): string => `Bare ears would feel ${feels} ${there}`;
+const knees = ({ feels, there }: FeelWords): string => `Idle legs feel ${feels} ${there}`;
+
+const DESCENDING: Sentences = {
+  'full-gloves': fingers,
+  'light-gloves': fingers,
   'arm-warmers': COLD['arm-warmers'],
-  cap: ({ feels, there }) => `Bare ears would feel ${feels} ${there}`,
+  'leg-warmers': knees,
+  'knee-warmers': knees,
+  cap: ears,
+  headband: ears,
 };
 
 function feelWords(feel: Feel, figures: Figures): FeelWords {
@@ -48,32 +69,51 @@ function feelWords(feel: Feel, figures: Figures): FeelWords {
     feels: figures.of('temperature', feel.feelsLikeC),
     air: figures.of('temperature', feel.tempC),
     airSpeed: figures.of('speed', feel.airSpeedKmh),
-    there: `${GROUND[feel.ground]}at ${figures.time(feel.at)}`,
+    // A reading that takes no account of hills has a place, but no time on the ride clock.
+    there:
+      feel.ground === 'flat-pace'
+        ? `around ${figures.place(feel.km)}`
+        : `${GROUND[feel.ground]}at ${figures.time(feel.at)}`,
   };
 }
 
 function feelReason(
   item: Garment,
   cause: Extract<Cause, { feel: Feel }>,
-  words: FeelWords,
+  figures: Figures,
 ): string {
-  switch (cause.kind) {
-    case 'cold':
-      return (COLD[cause.garment] ?? plainly)(words);
-    case 'descent':
-      return (DESCENDING[cause.garment] ?? plainly)(words);
-    case 'milder':
-      return cause.garment === 'vest'
-        ? `Enough without the jacket at ${words.feels}`
-        : `For the in-between, when it feels like ${words.feels}`;
-    case 'mild':
-      return GARMENT_SLOTS[item] === 'legs'
-        ? `Warm enough for shorts in air of ${words.air}`
-        : `Feels like ${words.feels} or more while you pedal`;
-    case 'warm-spell':
-      return GARMENT_SLOTS[item] === 'legs'
-        ? `For the warm part, when it feels like ${words.feels}`
-        : `Short sleeves, as it feels like ${words.feels} ${words.there}`;
+  const words = feelWords(cause.feel, figures);
+  if (cause.kind === 'mild') {
+    if (item === 'shorts') return `Warm enough for shorts in air of ${words.air}`;
+    return `Feels like ${words.feels} or more while you pedal`;
+  }
+  if (cause.kind === 'descent') return (DESCENDING[item] ?? plainly)(words);
+  if (cause.garment === 'base-layer' && item !== cause.garment) {
+    return `One more layer, for air of ${words.air}`;
+  }
+  const isMoreThanAsked = cause.garment === 'knee-warmers';
+  return (COLD[isMoreThanAsked ? cause.garment : item] ?? plainly)(words);
+}
+
+function rainReason(cause: Extract<Cause, { precipMmH: number }>, figures: Figures): string {
+  const { kind, precipProbPct: chance, showers, etaAt, snow = false } = cause;
+  const time = figures.time(cause.at);
+  const rate = figures.of('rain', cause.precipMmH);
+  switch (kind) {
+    case 'rain':
+    case 'drizzle': {
+      const told = showers?.length
+        ? showersInWords(showers, figures)
+        : `${showerName({ light: kind === 'drizzle', snow })} from ${time}: ${chance} % chance, ${rate}`;
+      const flatTime = etaAt && figures.time(etaAt);
+      return flatTime && flatTime !== time ? `${told} (from ${flatTime} at your flat pace)` : told;
+    }
+    case 'rain-chance':
+      return `A ${chance} % chance of ${snow ? 'snow' : 'a shower'} around ${time}`;
+    case 'downpour-chance':
+      return `A ${chance} % chance of ${snow ? 'heavy snow' : 'a downpour'} around ${time}, at ${rate}`;
+    case 'rain-after':
+      return `${snow ? 'Snow' : 'Rain'} from ${time}, just after you finish: in case you run late`;
   }
 }
 
@@ -83,36 +123,45 @@ function darkReason({ from, until }: Extract<Cause, { kind: 'dark' }>, figures: 
   }
   return until
     ? `Dark from ${figures.time(from)} until ${figures.time(until)}`
-    : `The sun sets at ${figures.time(from)}, before you finish`;
+    : `Dark from ${figures.time(from)} to the finish`;
+}
+
+function wetReason(
+  item: Garment,
+  cause: Extract<Cause, { kind: 'wet-cold' }>,
+  figures: Figures,
+): string {
+  const air = figures.of('temperature', cause.tempC);
+  if (item === 'overshoes') return `Keeps out cold spray from ${figures.time(cause.at)}`;
+  return GARMENT_SLOTS[item] === 'hands-arms'
+    ? `Wet hands chill fast in air of ${air}`
+    : `Keeps you warm when soaked, in air of ${air}`;
 }
 
 /** The one line under an item. */
-export function reasonFor(
-  { item, cause }: Pick<RecommendedItem, 'item' | 'cause'>,
-  figures: Figures,
-): string {
-  if ('feel' in cause) return feelReason(item, cause, feelWords(cause.feel, figures));
-  if (cause.kind === 'dark') return darkReason(cause, figures);
-
-  const time = figures.time(cause.at);
+export function reasonFor(item: Garment, cause: Cause, figures: Figures): string {
+  if ('feel' in cause) return feelReason(item, cause, figures);
+  if ('precipMmH' in cause) return rainReason(cause, figures);
   switch (cause.kind) {
-    case 'rain':
-      return `Rain from ${time}: ${cause.precipProbPct} % chance, ${figures.of('rain', cause.precipMmH)}`;
-    case 'rain-chance':
-      return `A ${cause.precipProbPct} % chance of a shower around ${time}`;
-    case 'drizzle':
-      return `Drizzle from ${time}: ${cause.precipProbPct} % chance`;
-    case 'downpour-chance':
-      return `A ${cause.precipProbPct} % chance of a downpour around ${time}, at ${figures.of('rain', cause.precipMmH)}`;
+    case 'worn-with':
+      return `Worn with your ${garmentList(cause.garments)}`;
     case 'wet-cold':
-      return item === 'overshoes'
-        ? `Keeps out cold spray from ${time}`
-        : `Wet hands chill fast in air of ${figures.of('temperature', cause.tempC)}`;
+      return wetReason(item, cause, figures);
+    case 'wet-road':
+      return `The road is still wet, and spray is cold in air of ${figures.of('temperature', cause.tempC)}`;
+    case 'cold-wait':
+      return `For a puncture or a stop, as it feels like ${figures.of('temperature', cause.feelsLikeC)}`;
+    case 'high-road':
+      return `For a puncture or a turn in the weather at ${figures.of('height', cause.heightM)}`;
     case 'strong-sun':
       return item === 'sunglasses'
         ? `Strong sun, with a UV index of ${cause.uvIndex}`
-        : `The UV index reaches ${cause.uvIndex} at ${time}`;
+        : `The UV index reaches ${cause.uvIndex} at ${figures.time(cause.at)}`;
     case 'long-sun':
       return `Three hours or more in the sun, at up to UV ${cause.uvIndex}`;
+    case 'dark':
+      return darkReason(cause, figures);
+    case 'mist':
+      return `Mist or fog is likely from ${figures.time(cause.at)}, so be seen`;
   }
 }

@@ -1,4 +1,4 @@
-import type { Garment } from '@cwg/contracts';
+import { isGarment, type Garment } from '@cwg/contracts';
 import type { ReactNode } from 'react';
 import { useColors } from '@/theme/theme';
 import { LineDrawing } from './icon';
@@ -20,6 +20,13 @@ const GLYPHS: Record<Garment, string> = {
   overshoes: 'M7 6h9v8q3 4 10 6 3 1 2 5H6q-1-5 1-10ZM10.5 6v9',
   'full-gloves':
     'M11 28v-4l-5-7q-1-2.5 1.5-2.5l3 3V7a1.7 1.7 0 0 1 3.4 0v7V5.2a1.7 1.7 0 0 1 3.4 0V14V6.2a1.7 1.7 0 0 1 3.4 0v8.3-5a1.7 1.7 0 0 1 3.4 0V19q0 3-2.1 5v4Z',
+  'warm-socks':
+    'M11 3h9v14l5.5 5.5a3.9 3.9 0 0 1-5.5 5.5l-7.5-7.5q-1.5-1.5-1.5-4ZM11 8h9M14 3v5M17 3v5',
+  'light-gloves':
+    'M12.5 27v-3L7 17.5q-1-2.3 1.3-2.3l3 2.8V8.5a1.5 1.5 0 0 1 3 0V15 6.5a1.5 1.5 0 0 1 3 0V15 7.5a1.5 1.5 0 0 1 3 0V15.5 10.5a1.5 1.5 0 0 1 3 0V19q0 3-1.8 5v3ZM12.5 24h9',
+  headband: 'M4 13q12-7 24 0-12 7-24 0v6q12 8 24 0v-6',
+  'face-cover':
+    'M7 14Q7 3 16 3t9 11q0 6-3 9l3 6H7l3-6q-3-3-3-9ZM11 11.5h10a2 2 0 0 1 0 4H11a2 2 0 0 1 0-4',
   'arm-warmers': 'M8 4l6.5 2.5-4 9.5 2.5 10-4 1.5L4 16ZM24 4l-6.5 2.5 4 9.5L19 26l4 1.5L28 16Z',
   cap: 'M4 20Q4 8 14 8t10 12ZM24 20l6 3.5q-6 1.5-12-3.5M14 8q-3 5-3 12',
   'neck-warmer':
@@ -33,12 +40,16 @@ const GLYPHS: Record<Garment, string> = {
   lights: 'M4 11h10l4-3v16l-4-3H4ZM22 16h7M22 11l6-3M22 21l6 3',
 };
 
+/** For a garment from a newer release. */
+const HANGER = 'M13 8a3 3 0 1 1 3 3v3L3 23h26l-13-9';
+
 export function GarmentGlyph({
   garment,
   size = 32,
 }: {
-  garment: Garment;
+  garment: string;
   size?: number;
 }): ReactNode {
-  return <LineDrawing path={GLYPHS[garment]} size={size} weight={1.5} color={useColors().text} />;
+  const path = isGarment(garment) ? GLYPHS[garment] : HANGER;
+  return <LineDrawing path={path} size={size} weight={1.5} color={useColors().text} />;
 }

@@ -8,12 +8,19 @@ export const adviceStrings = {
     atStart: 'At the start',
     nothingOwned: 'Nothing you own fits this ride',
     longSleeves: 'long sleeves',
+    weights: {
+      winter: (name: string): string => `winter ${name}`,
+      'deep-winter': (name: string): string => `deep-winter ${name}`,
+    },
     plus: (items: string): string => `Plus ${items}.`,
     pockets: (items: string): string => `In your pockets: ${items}.`,
+    forRideHome: (items: string): string => `For the ride home: ${items}.`,
+    bag: 'Take a bag: it will not all fit in your pockets.',
+    rideHome: (time: string, weather: string): string => `Back at ${time}: ${weather}`,
     feels: (range: string): string => `Feels like ${range}`,
     onDescents: (temperature: string): string => `${temperature} on descents`,
-    rainFrom: (time: string): string => `rain from ${time}`,
-    rainAtStart: 'rain at the start',
+    rainFrom: (name: string, time: string): string => `${name} from ${time}`,
+    rainAtStart: (name: string): string => `${name} from the start`,
     rainChance: (percent: number): string => `${percent} % chance of rain`,
     dry: 'dry',
     trend: 'Real-feel along the ride',
@@ -23,8 +30,10 @@ export const adviceStrings = {
     nothingToPack: 'Nothing to carry: it all stays on.',
     packingGroups: {
       pocket: 'Pack for later',
+      home: 'For the ride home',
       later: 'Wear now, pocket later',
       always: 'On all the way',
+      covered: 'Leave at home',
     },
     slots: {
       torso: 'Torso',
@@ -39,11 +48,34 @@ export const adviceStrings = {
       off: (time: string): string => `off at ${time}`,
     },
     ifRain: 'if it rains',
+    inCase: 'in case',
+    forDescents: 'for descents',
+    homeOnly: 'ride home',
+    covered: (item: string, note: string): string => `${item}: not needed. ${note}`,
     changes: 'Along the way',
     stop: {
       on: (items: string): string => `Put on ${items}`,
       off: (items: string): string => `Take off ${items}`,
     },
+    landmarks: {
+      top: (place: string): string => `Top of the descent, ${place}`,
+      bottom: (place: string): string => `Foot of the descent, ${place}`,
+      pause: (place: string): string => `Your stop at ${place}`,
+    },
+    beforeRideHome: 'Before the ride home',
+    onRideHome: (place: string): string => `${place} of the ride home`,
+    descents: 'Descents',
+    descentsHome: 'Descents on the ride home',
+    forEachDescent: (items: string, places: string): string =>
+      `${items} on for each descent: ${places}`,
+    forOneDescent: (items: string, place: string): string =>
+      `${items} on for the descent at ${place}`,
+    onlyAt: (items: string, places: string): string => `${items} only at ${places}.`,
+    offAtBottom: 'Off again at the bottom.',
+    keepOn: (items: string, place: string): string =>
+      `After the one at ${place}, keep ${items} on.`,
+    notOwned: 'I don’t own this',
+    nowNotOwned: 'Unticked in Preferences, so later forecasts will do without it.',
     sumHint: 'Shows the sum behind this item',
     sum: {
       air: 'Air',
@@ -55,6 +87,8 @@ export const adviceStrings = {
       chance: 'Chance of rain',
       intensity: 'Intensity',
       uv: 'UV index',
+      withoutEffort: (garment: string, limit: string): string =>
+        `${garment}: below ${limit}. Effort does not warm fingers, toes or ears.`,
       below: (garment: string, limit: string): string => `${garment}: below ${limit}.`,
       from: (limit: string): string => `Right from ${limit} up.`,
       rain: (chance: number, rate: string): string =>
@@ -62,6 +96,15 @@ export const adviceStrings = {
       possible: (chance: number): string => `A light cover: from a ${chance} % chance.`,
       downpour: (chance: number, rate: string): string =>
         `A jacket in case: from a ${chance} % chance and ${rate}.`,
+      drizzle: (chance: number, soaking: number): string =>
+        `A light cover from a ${chance} % chance, and a jacket once ${soaking} mm will fall in cool air.`,
+      rainAfter: 'A jacket in case: for rain within 30 minutes of the finish.',
+      wetRoad: (limit: string): string => `For a road still wet from rain, in air below ${limit}.`,
+      coldWait: (minutes: number, limit: string): string =>
+        `A spare shell: for over ${minutes} minutes with a real-feel below ${limit}.`,
+      highRoad: (limit: string): string => `A spare shell: for roads above ${limit}.`,
+      mist: (humidity: number, wind: string): string =>
+        `Lights: from ${humidity} % humidity, with wind under ${wind}.`,
       wetCold: (limit: string): string => `For rain in air below ${limit}.`,
       strongSun: (index: number): string => `Sun cover: from UV ${index}.`,
       longSun: (index: number): string => `Sunscreen: from UV ${index} on a long ride.`,
@@ -79,10 +122,13 @@ export const adviceStrings = {
     intensity: 'Intensity',
     dry: 'No rain is expected.',
     noRain: (chance: number): string => `No rain is expected. The chance peaks at ${chance} %.`,
-    shower: (time: string, rate: string, chance: number): string =>
-      `Rain around ${time}, at ${rate}. The chance peaks at ${chance} %.`,
-    rainSummary: (from: string, to: string, rate: string, time: string, chance: number): string =>
-      `Rain between ${from} and ${to}, heaviest at ${time} with ${rate}. The chance peaks at ${chance} %.`,
+    possible: (chance: number): string => `A shower is possible. The chance peaks at ${chance} %.`,
+    unlikely: 'If it does rain',
+    gusts: 'Gusts',
+    legs: { out: 'Ride out', home: 'Ride home' },
+    leg: 'Which way',
+    offTimetable: (finish: string): string =>
+      `Charted at an even pace. The advice follows the hills, and has you finish at ${finish}.`,
     wind: 'Wind',
     windFrom: 'From',
     windEffect: 'Effect',
@@ -104,13 +150,22 @@ export const adviceStrings = {
     both: 'S/F',
     below: (limit: string): string => `Below ${limit}`,
     from: (limit: string): string => `${limit} or more`,
-    rainBands: ['Dry', 'Possible', 'Rain', 'Heavy rain'],
+    rainBands: {
+      dry: 'Dry',
+      possible: 'Possible',
+      likely: 'Light rain',
+      wet: 'Rain',
+      heavy: 'Heavy rain',
+    },
     windBands: ['Tailwind', 'Calm or cross', 'Headwind', 'Strong headwind'],
     segment: (number: number, total: number): string => `Segment ${number} of ${total}`,
+    atStart: 'The start',
+    gusting: (wind: string, gusts: string): string => `${wind}, gusts ${gusts}`,
     previous: 'Previous segment',
     next: 'Next segment',
     temperature: (air: string, feels: string): string => `${air}, feels like ${feels}`,
-    rain: (chance: number, rate: string): string => `${chance} % chance, ${rate}`,
+    rain: (band: string, chance: number, rate: string): string =>
+      `${band}: ${chance} % chance, ${rate}`,
     wind: (speed: string, from: string, effect: string): string =>
       `${speed} from ${from} (${effect})`,
   },

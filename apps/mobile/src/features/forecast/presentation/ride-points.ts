@@ -1,5 +1,11 @@
-import type { Figures } from '@cwg/advice';
-import type { Conditions, Forecast } from '@cwg/contracts';
+import { outlookOver, type Figures } from '@cwg/advice';
+import {
+  finishOf,
+  type Conditions,
+  type Forecast,
+  type ForecastLeg,
+  type Outlook,
+} from '@cwg/contracts';
 import { momentLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
 
@@ -9,13 +15,21 @@ export interface RidePoint extends Conditions {
 }
 
 /** The start, then the end of each segment. */
-export function ridePoints({ start, startAt, segments, samples }: Forecast): RidePoint[] {
+export function ridePoints({ start, startAt, segments, samples }: ForecastLeg): RidePoint[] {
   const ends = segments.map(({ endKm, etaAt }, index) => ({
     ...samples[index]!,
     km: endKm,
     at: etaAt,
   }));
   return [{ ...start, km: 0, at: startAt }, ...ends];
+}
+
+/** A forecast made by 0.1.0 has only its samples to go on. */
+export function outlookOf(leg: ForecastLeg): Outlook {
+  return (
+    leg.outlook ??
+    outlookOver(ridePoints(leg).map((point) => ({ ...point, time: Date.parse(point.at) })))
+  );
 }
 
 export function temperatureRange(values: readonly number[], figures: Figures): string {
@@ -26,11 +40,9 @@ export function temperatureRange(values: readonly number[], figures: Figures): s
 }
 
 /** Such as "Today, 09:00–11:10 · Moderate". */
-export function rideLine(
-  { startAt, segments, effort, direction }: Forecast,
-  figures: Figures,
-): string {
-  const when = `${momentLabel(startAt, figures)}–${figures.time(segments.at(-1)!.etaAt)}`;
+export function rideLine(forecast: Forecast, figures: Figures): string {
+  const { startAt, effort, direction } = forecast;
+  const when = `${momentLabel(startAt, figures)}–${figures.time(finishOf(forecast))}`;
   const reversed = direction === 'reverse' ? [strings.plan.directions.reverse] : [];
   return [when, strings.efforts[effort], ...reversed].join(' · ');
 }

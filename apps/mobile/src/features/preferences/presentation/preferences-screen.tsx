@@ -1,8 +1,7 @@
 import { SPEED_FIELD } from '@cwg/advice';
-import { effortSchema, GARMENTS, type PreferencesPatch } from '@cwg/contracts';
+import { effortSchema, GARMENTS } from '@cwg/contracts';
 import type { ReactNode } from 'react';
 import {
-  announce,
   Card,
   CheckRow,
   Choice,
@@ -16,17 +15,12 @@ import { SyncedSpeed } from '@/features/connections/presentation/synced-speed';
 import { me } from '@/features/session/application/me';
 import { garmentLabel } from '@/localization/garments';
 import { strings } from '@/localization/strings';
-import { changePreferences, useFigures, usePreferences } from '../application/preferences';
+import { useFigures, usePreferences } from '../application/preferences';
+import { saveOrSay } from './save-or-say';
 import { SpeedRow } from './speed-row';
 
 const words = strings.preferences;
 const OFFSETS_C = { cold: -3, neutral: 0, warm: 3 } as const;
-
-function change(patch: PreferencesPatch): void {
-  changePreferences(patch, ({ unanswered, message }) =>
-    announce((unanswered ? words.maybeNotSaved : words.notSaved)(message)),
-  );
-}
 
 function PreferencesForm(): ReactNode {
   const preferences = usePreferences();
@@ -40,7 +34,7 @@ function PreferencesForm(): ReactNode {
           label={words.comfort}
           options={words.comforts}
           value={comfortOffsetC < 0 ? 'cold' : comfortOffsetC > 0 ? 'warm' : 'neutral'}
-          onChange={(comfort) => change({ comfortOffsetC: OFFSETS_C[comfort] })}
+          onChange={(comfort) => saveOrSay({ comfortOffsetC: OFFSETS_C[comfort] })}
         />
         <Hint>{words.comfortHint(figures.of('temperatureChange', OFFSETS_C.warm))}</Hint>
       </Section>
@@ -52,7 +46,7 @@ function PreferencesForm(): ReactNode {
               effort={strings.efforts[effort]}
               kmh={preferences[SPEED_FIELD[effort]]}
               figures={figures}
-              onChange={(kmh) => change({ [SPEED_FIELD[effort]]: kmh })}
+              onChange={(kmh) => saveOrSay({ [SPEED_FIELD[effort]]: kmh })}
             />
           ))}
         </Card>
@@ -63,7 +57,7 @@ function PreferencesForm(): ReactNode {
           label={words.units}
           options={words.unitNames}
           value={units}
-          onChange={(next) => change({ units: next })}
+          onChange={(next) => saveOrSay({ units: next })}
         />
       </Section>
       <Section title={words.wardrobe}>
@@ -75,7 +69,7 @@ function PreferencesForm(): ReactNode {
               lead={<GarmentGlyph garment={garment} size={28} />}
               label={garmentLabel(garment)}
               on={ownedItems.includes(garment)}
-              onChange={(owned) => change({ [owned ? 'addItems' : 'removeItems']: [garment] })}
+              onChange={(owned) => saveOrSay({ [owned ? 'addItems' : 'removeItems']: [garment] })}
             />
           ))}
         </RowsCard>

@@ -1,4 +1,4 @@
-import { decodeOutline, RADIANS, turn } from '@cwg/advice';
+import { decodeOutline, lowest, RADIANS, turn } from '@cwg/advice';
 import { linePath, type Point } from '../plotting';
 
 const MARGIN = 26;
@@ -7,7 +7,11 @@ const TALLEST_SHARE = 1.15;
 /** How far from the line a tap still counts. */
 const REACH = 48;
 /** Segments this close to each other under a tap are the same road, ridden twice. */
-const SAME_ROAD = 8;
+const SAME_ROAD = 3;
+const START_REACH = 12;
+
+/** What is selected when it is the start, and no segment. */
+export const THE_START = -1;
 
 export interface MapShape {
   height: number;
@@ -78,25 +82,38 @@ export function windArrow({ x, y }: Point, windFromDeg: number, length: number):
   return linePath([at(length / 2, windFromDeg), tip]) + linePath([barb(-1), tip, barb(1)]);
 }
 
-function distanceToEdge(tap: Point, from: Point, to: Point): number {
-  const [dx, dy] = [to.x - from.x, to.y - from.y];
-  const along = ((tap.x - from.x) * dx + (tap.y - from.y) * dy) / (dx * dx + dy * dy || 1);
-  const share = Math.max(0, Math.min(1, along));
-  return Math.hypot(tap.x - from.x - share * dx, tap.y - from.y - share * dy);
+function apart(a: Point, b: Point): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
-/** The segment nearest to a tap. Where segments overlap, tapping again moves on to the next. */
+function nearestOnEdge(tap: Point, from: Point, to: Point): Point {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const along = ((tap.x - from.x) * dx + (tap.y - from.y) * dy) / (dx * dx + dy * dy || 1);
+  if (along <= 0) return from;
+  return along >= 1 ? to : { x: from.x + along * dx, y: from.y + along * dy };
+}
+
+/** The segment nearest to a tap. Where a road is ridden twice, tapping again takes the next pass. */
 export function segmentAt({ segments }: MapShape, tap: Point, selected: number): number {
-  const distances = segments.map((pieces) =>
-    Math.min(
-      ...pieces.flatMap((piece) =>
-        piece.slice(1).map((to, index) => distanceToEdge(tap, piece[index]!, to)),
-      ),
+  const fromTap = (point: Point): number => apart(point, tap);
+  const closest = segments.map((pieces) =>
+    lowest(
+      pieces.flatMap((piece) => piece.slice(1).map((to, at) => nearestOnEdge(tap, piece[at]!, to))),
+      fromTap,
     ),
   );
-  const nearest = Math.min(...distances);
-  if (nearest > REACH) return selected;
-  const under = [...distances.keys()].filter((index) => distances[index]! <= nearest + SAME_ROAD);
-  if (!under.includes(selected)) return distances.indexOf(nearest);
-  return under[(under.indexOf(selected) + 1) % under.length]!;
+  const nearest = closest.indexOf(lowest(closest, fromTap));
+  if (fromTap(closest[nearest]!) > REACH) return selected;
+  const isAtStart = nearest === selected && fromTap(segments[0]![0]![0]!) <= START_REACH;
+  if (isAtStart) return THE_START;
+
+  // A neighbour that merely ends near the tap is not another pass of the same road.
+  const passes = [...closest.keys()].filter((index) => {
+    const [point, pieces] = [closest[index]!, segments[index]!];
+    const endsHere = point === pieces[0]![0] || point === pieces.at(-1)!.at(-1);
+    return index === nearest || (!endsHere && apart(point, closest[nearest]!) <= SAME_ROAD);
+  });
+  return passes.includes(selected)
+    ? passes[(passes.indexOf(selected) + 1) % passes.length]!
+    : nearest;
 }

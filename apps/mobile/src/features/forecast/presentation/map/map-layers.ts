@@ -1,9 +1,9 @@
-import { isWet, RAIN, type Figures } from '@cwg/advice';
+import { RAIN, wetness, type Figures } from '@cwg/advice';
 import type { Conditions } from '@cwg/contracts';
 import { strings } from '@/localization/strings';
 import type { Colors } from '@/theme/theme';
 import type { LegendEntry } from '../legend';
-import type { TabProps } from '../tab-props';
+import type { LegProps } from '../tab-props';
 import { windEffect } from '../wind';
 
 const words = strings.map;
@@ -28,6 +28,11 @@ function temperatureLabels(figures: Figures): string[] {
   return [words.below(edges[0]!), ...between, words.from(edges.at(-1)!)];
 }
 
+export function rainBand(sample: Conditions): keyof typeof words.rainBands {
+  const band = wetness(sample);
+  return band === 'wet' && sample.precipMmH >= RAIN.heavyMmH ? 'heavy' : band;
+}
+
 const BANDINGS: Record<Layer, (colors: Colors, figures: Figures) => Banding> = {
   temperature: ({ heatScale }, figures) => ({
     labels: temperatureLabels(figures),
@@ -35,12 +40,9 @@ const BANDINGS: Record<Layer, (colors: Colors, figures: Figures) => Banding> = {
     bandOf: ({ tempC }) => TEMPERATURE_EDGES_C.filter((edge) => tempC >= edge).length,
   }),
   rain: ({ rainScale }) => ({
-    labels: words.rainBands,
+    labels: Object.values(words.rainBands),
     palette: rainScale,
-    bandOf: (sample) => {
-      if (isWet(sample)) return sample.precipMmH >= RAIN.downpourMmH ? 3 : 2;
-      return sample.precipProbPct >= RAIN.possiblePct ? 1 : 0;
-    },
+    bandOf: (sample) => Object.keys(words.rainBands).indexOf(rainBand(sample)),
   }),
   wind: ({ windScale }) => ({
     labels: words.windBands,
@@ -53,18 +55,20 @@ const BANDINGS: Record<Layer, (colors: Colors, figures: Figures) => Banding> = {
   }),
 };
 
-/** Each segment's colour, and a legend of the colours in use. */
+/** The colour of the start and of each segment, and a legend of the colours in use. */
 export function colourRoute(
   layer: Layer,
-  { forecast: { segments, samples }, figures }: TabProps,
+  { leg: { start, segments, samples }, figures }: LegProps,
   colors: Colors,
-): { strokes: string[]; legend: LegendEntry[] } {
+): { startColor: string; strokes: string[]; legend: LegendEntry[] } {
   const { labels, palette, bandOf } = BANDINGS[layer](colors, figures);
   const bands = segments.map(({ index, bearingDeg }) => bandOf(samples[index]!, bearingDeg));
+  const startBand = bandOf(start, segments[0]!.bearingDeg);
   return {
+    startColor: palette[startBand]!,
     strokes: bands.map((band) => palette[band]!),
     legend: labels.flatMap((label, band) =>
-      bands.includes(band) ? [{ label, color: palette[band]! }] : [],
+      band === startBand || bands.includes(band) ? [{ label, color: palette[band]! }] : [],
     ),
   };
 }

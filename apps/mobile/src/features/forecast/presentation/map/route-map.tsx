@@ -1,4 +1,4 @@
-import type { Forecast } from '@cwg/contracts';
+import type { ForecastLeg } from '@cwg/contracts';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
@@ -7,7 +7,14 @@ import { strings } from '@/localization/strings';
 import { fonts, useColors } from '@/theme/theme';
 import { linePath, type Point } from '../plotting';
 import { windEffect } from '../wind';
-import { besideSegment, keepRight, projectOutline, segmentAt, windArrow } from './map-geometry';
+import {
+  besideSegment,
+  keepRight,
+  projectOutline,
+  segmentAt,
+  THE_START,
+  windArrow,
+} from './map-geometry';
 
 const ROAD = 5;
 const MARK_RADIUS = 10;
@@ -15,7 +22,8 @@ const CROWDED_SEGMENTS = 25;
 const ROUNDED = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
 interface RouteMapProps {
-  forecast: Forecast;
+  leg: ForecastLeg;
+  startColor: string;
   strokes: readonly string[];
   selected: number;
   onSelect(index: number): void;
@@ -41,19 +49,25 @@ function Mark({ at, label }: { at: Point; label: string }): ReactNode {
   );
 }
 
-export function RouteMap({ forecast, strokes, selected, onSelect }: RouteMapProps): ReactNode {
+export function RouteMap({
+  leg,
+  startColor,
+  strokes,
+  selected,
+  onSelect,
+}: RouteMapProps): ReactNode {
   const width = useCardWidth();
   const { text, quiet } = useColors();
   const { shape, roads, arrows } = useMemo(() => {
-    const projected = projectOutline(forecast.outline, width);
-    const length = forecast.segments.length > CROWDED_SEGMENTS ? 10 : 18;
+    const projected = projectOutline(leg.outline, width);
+    const length = leg.segments.length > CROWDED_SEGMENTS ? 10 : 18;
     return {
       shape: projected,
       roads: projected.segments.map((pieces) =>
         pieces.map((piece) => linePath(keepRight(piece, ROAD / 2))).join(''),
       ),
-      arrows: forecast.segments.map(({ index, bearingDeg }) => {
-        const wind = forecast.samples[index]!;
+      arrows: leg.segments.map(({ index, bearingDeg }) => {
+        const wind = leg.samples[index]!;
         const beside = besideSegment(
           projected.segments[index]!,
           bearingDeg,
@@ -64,7 +78,7 @@ export function RouteMap({ forecast, strokes, selected, onSelect }: RouteMapProp
           : windArrow(beside, wind.windFromDeg, length);
       }),
     };
-  }, [forecast, width]);
+  }, [leg, width]);
 
   const start = shape.segments[0]![0]![0]!;
   const finish = shape.segments.at(-1)!.at(-1)!.at(-1)!;
@@ -84,8 +98,17 @@ export function RouteMap({ forecast, strokes, selected, onSelect }: RouteMapProp
         {roads.map((road, index) => (
           <Path key={index} d={road} stroke={strokes[index]} strokeWidth={ROAD} {...ROUNDED} />
         ))}
-        <Path d={roads[selected]} stroke={text} strokeWidth={ROAD + 6} {...ROUNDED} />
-        <Path d={roads[selected]} stroke={strokes[selected]} strokeWidth={ROAD + 1} {...ROUNDED} />
+        {selected !== THE_START && (
+          <>
+            <Path d={roads[selected]} stroke={text} strokeWidth={ROAD + 6} {...ROUNDED} />
+            <Path
+              d={roads[selected]}
+              stroke={strokes[selected]}
+              strokeWidth={ROAD + 1}
+              {...ROUNDED}
+            />
+          </>
+        )}
         <Path
           testID="wind-arrows"
           d={arrows.join('')}
@@ -94,6 +117,14 @@ export function RouteMap({ forecast, strokes, selected, onSelect }: RouteMapProp
           {...ROUNDED}
         />
         {!closed && <Mark at={finish} label={marks.finish} />}
+        <Circle
+          cx={start.x}
+          cy={start.y}
+          r={MARK_RADIUS + (closed ? 8 : 4)}
+          fill={startColor}
+          stroke={selected === THE_START ? text : 'none'}
+          strokeWidth={2}
+        />
         <Mark at={start} label={closed ? marks.both : marks.start} />
       </Svg>
     </View>

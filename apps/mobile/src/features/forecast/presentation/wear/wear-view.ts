@@ -1,14 +1,22 @@
-import { startsInPocket, wordAdvice, type Figures } from '@cwg/advice';
-import { slotSchema, type Change, type Forecast, type RecommendedItem } from '@cwg/contracts';
-import { garmentList } from '@/localization/garments';
+import { wordAdvice, type Figures } from '@cwg/advice';
+import {
+  slotSchema,
+  type Caution,
+  type Change,
+  type Recommendation,
+  type RecommendedItem,
+} from '@cwg/contracts';
 import { strings } from '@/localization/strings';
+import { stopsView, type StopView } from './stops-view';
 
 const words = strings.wear;
+
+type Packing = keyof typeof words.packingGroups;
 
 export interface ItemView extends RecommendedItem {
   /** Its first change, such as "off at 10:20". */
   timing: string | null;
-  carried: keyof typeof words.packingGroups;
+  packing: Packing;
 }
 
 export interface ItemGroup {
@@ -16,46 +24,44 @@ export interface ItemGroup {
   items: ItemView[];
 }
 
-export interface StopView {
-  km: number;
-  time: string;
-  lines: string[];
-}
-
 export interface WearView {
-  cautions: string[];
+  /** Those that advise against riding, those to heed, and quiet lines. */
+  cautions: Record<'grave' | 'plain' | 'quiet', string[]>;
   bySlot: ItemGroup[];
   byPacking: ItemGroup[];
   stops: StopView[];
 }
 
-function stopsOf(changes: readonly Change[], figures: Figures): StopView[] {
-  const certain = changes.filter(({ ifRain }) => !ifRain);
-  return [...new Set(certain.map(({ at }) => at))].map((at) => {
-    const here = certain.filter((change) => change.at === at);
-    const lines = (['off', 'on'] as const).flatMap((action) => {
-      const items = here.filter((change) => change.action === action).map(({ item }) => item);
-      return items.length > 0 ? [words.stop[action](garmentList(items))] : [];
-    });
-    return { km: here[0]!.km, time: figures.time(at), lines };
-  });
+function timingOf({ cause }: RecommendedItem, first: Change, figures: Figures): string | null {
+  if (first.rideHome) return first.action === 'on' ? words.homeOnly : null;
+  if (first.ifRain) return cause && 'precipMmH' in cause ? words.ifRain : words.inCase;
+  if (first.forDescent && first.action === 'on') return words.forDescents;
+  return words.change[first.action](figures.time(first.at));
 }
 
-/** Words the stored causes afresh, in today's units and on this device's clock. */
-export function wearView({ recommendation }: Forecast, figures: Figures): WearView {
-  const hazards = recommendation.cautions.map(({ cause }) => cause);
-  const { items, changes, cautions } = wordAdvice({ ...recommendation, hazards }, figures);
+function packingOf({ coveredBy }: RecommendedItem, first: Change | undefined): Packing {
+  if (coveredBy) return 'covered';
+  if (!first) return 'always';
+  if (first.action === 'off') return 'later';
+  return first.rideHome ? 'home' : 'pocket';
+}
+
+function toneOf({ kind, againstRiding }: Caution): keyof WearView['cautions'] {
+  return againstRiding ? 'grave' : kind === 'no-heights' ? 'quiet' : 'plain';
+}
+
+/** Words the stored causes afresh, in today's units and clock. The card says the everyday version. */
+export function wearView(stored: Recommendation, figures: Figures): WearView {
+  const forRows = stored.items.map((item) => ({
+    ...item,
+    remarks: item.remarks?.filter(({ kind }) => kind !== 'everyday'),
+  }));
+  const { items, changes, cautions } = wordAdvice({ ...stored, items: forRows }, figures);
 
   const views = items.map((item): ItemView => {
     const first = changes.find((change) => change.item === item.item);
-    const timing =
-      first && (first.ifRain ? words.ifRain : words.change[first.action](figures.time(first.at)));
-    const carried = startsInPocket(item.item, changes)
-      ? 'pocket'
-      : first || item.packOnly
-        ? 'later'
-        : 'always';
-    return { ...item, timing: timing ?? null, carried };
+    const timing = first ? timingOf(item, first, figures) : null;
+    return { ...item, timing, packing: packingOf(item, first) };
   });
   const grouped = <Key extends string>(
     keys: readonly Key[],
@@ -63,17 +69,24 @@ export function wearView({ recommendation }: Forecast, figures: Figures): WearVi
     keyOf: (item: ItemView) => Key,
   ): ItemGroup[] =>
     keys
-      .map((key) => ({ title: titles[key], items: views.filter((item) => keyOf(item) === key) }))
+      .map((key) => ({
+        title: titles[key],
+        items: views
+          .filter((item) => keyOf(item) === key)
+          .sort((a, b) => Number(!!a.coveredBy) - Number(!!b.coveredBy)),
+      }))
       .filter((group) => group.items.length > 0);
+  const messages = (tone: keyof WearView['cautions']): string[] =>
+    cautions.filter((caution) => toneOf(caution) === tone).map(({ message }) => message);
 
   return {
-    cautions: cautions.map(({ message }) => message),
+    cautions: { grave: messages('grave'), plain: messages('plain'), quiet: messages('quiet') },
     bySlot: grouped(slotSchema.options, words.slots, ({ slot }) => slot),
     byPacking: grouped(
-      ['pocket', 'later', 'always'],
+      ['pocket', 'home', 'later', 'always', 'covered'],
       words.packingGroups,
-      ({ carried }) => carried,
+      ({ packing }) => packing,
     ),
-    stops: stopsOf(changes, figures),
+    stops: stopsView(changes, figures),
   };
 }

@@ -1,11 +1,13 @@
+import type { Figures } from '@cwg/advice';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Text } from 'react-native-svg';
 import { useCardWidth } from '@/components/ui';
 import { fonts, useColors } from '@/theme/theme';
-import { scale } from '../plotting';
+import { scale, ticksOver } from '../plotting';
 
 const HEIGHT = 176;
+const LINE = 16;
 const MARGIN = { top: 26, bottom: 24, side: 34 };
 /** Roughly half a character of an axis label, in points. */
 const HALF_CHARACTER = 3.6;
@@ -17,11 +19,29 @@ export interface Plot {
   y(value: number): number;
 }
 
+interface Mark {
+  km: number;
+  label: string;
+  /** A second line under it. */
+  below?: string;
+}
+
+/** Round distances in the rider's units, about `count` steps apart. The last names the unit. */
+export function distanceMarks(distanceKm: number, figures: Figures, count: number): Mark[] {
+  const length = figures.fromMetric('distance', distanceKm);
+  return ticksOver(0, length, count)
+    .filter((tick) => tick <= length)
+    .map((tick, index, ticks) => ({
+      km: figures.toMetric('distance', tick),
+      label: index === ticks.length - 1 ? `${tick} ${figures.label('distance')}` : String(tick),
+    }));
+}
+
 interface ChartProps {
   /** What the chart shows, for those who cannot see it. */
   summary: string;
   distanceKm: number;
-  along: { km: number; label: string }[];
+  along: Mark[];
   left: { unit: string; ticks: number[] };
   /** A second axis of percentages, which spans the same height. */
   rightUnit?: string;
@@ -63,7 +83,7 @@ export function Chart({
 
   return (
     <View accessible role="img" aria-label={summary}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={width} height={HEIGHT + (along[0]?.below ? LINE : 0)}>
         {label(left.unit, 0, 6, 'start')}
         {left.ticks.map((tick) => (
           <G key={tick}>
@@ -76,10 +96,14 @@ export function Chart({
           [0, 50, 100].map((tick) =>
             label(String(tick), end + 6, scale([0, 100], rows)(tick), 'start'),
           )}
-        {along.map(({ km, label: text }) => {
-          const reach = text.length * HALF_CHARACTER;
-          return label(text, Math.max(reach, Math.min(width - reach, x(km))), HEIGHT - 8, 'middle');
-        })}
+        {along.flatMap(({ km, label: first, below }) =>
+          [first, below].map((text, row) => {
+            if (!text) return null;
+            const reach = text.length * HALF_CHARACTER;
+            const at = Math.max(reach, Math.min(width - reach, x(km)));
+            return label(text, at, HEIGHT - 8 + row * LINE, 'middle');
+          }),
+        )}
         {children({ x, y })}
       </Svg>
     </View>

@@ -1,5 +1,4 @@
-import { lowest, type Figures } from '@cwg/advice';
-import moment from 'moment';
+import { wetness } from '@cwg/advice';
 import type { ReactNode } from 'react';
 import { Path, Rect } from 'react-native-svg';
 import { Card, ThemedText } from '@/components/ui';
@@ -7,54 +6,30 @@ import { strings } from '@/localization/strings';
 import { useColors } from '@/theme/theme';
 import { DASHES, Legend } from '../legend';
 import { linePath, ticksOver } from '../plotting';
-import { ridePoints, type RidePoint } from '../ride-points';
-import type { TabProps } from '../tab-props';
-import { Chart } from './chart';
+import { ridePoints } from '../ride-points';
+import type { LegProps } from '../tab-props';
+import { Chart, distanceMarks } from './chart';
+import { etaAt, rainBars, rainSummary } from './rain-view';
 
 const words = strings.weather;
 /** The axis reaches at least this, so that drizzle does not look like a downpour. */
 const LEAST_AXIS_MM_H = 2;
-const MEASURABLE_MM_H = 0.05;
 
-function rainSummary(points: readonly RidePoint[], figures: Figures): string {
-  const chance = Math.max(...points.map(({ precipProbPct }) => precipProbPct));
-  const rainy = points.filter(({ precipMmH }) => precipMmH >= MEASURABLE_MM_H);
-  if (rainy.length === 0) return words.noRain(chance);
-  const heaviest = lowest(rainy, ({ precipMmH }) => -precipMmH);
-  const rate = figures.of('rain', heaviest.precipMmH, 2);
-  if (rainy.length === 1) return words.shower(figures.time(heaviest.at), rate, chance);
-  const [from, to] = [figures.time(rainy[0]!.at), figures.time(rainy.at(-1)!.at)];
-  return words.rainSummary(from, to, rate, figures.time(heaviest.at), chance);
-}
-
-export function RainCard({ forecast, figures }: TabProps): ReactNode {
-  const { water, text } = useColors();
-  const { distanceKm, durationMin, startAt } = forecast;
-  const points = ridePoints(forecast);
-  if (points.every(({ precipProbPct, precipMmH }) => precipProbPct === 0 && precipMmH === 0)) {
-    return (
-      <Card>
-        <ThemedText>{words.dry}</ThemedText>
-      </Card>
-    );
-  }
+function RainChart({ leg, figures, summary }: LegProps & { summary: string }): ReactNode {
+  const { water, text, rainScale } = useColors();
+  const possible = rainScale[1]!;
+  const points = ridePoints(leg);
+  const distanceKm = points.at(-1)!.km;
+  const bars = rainBars(leg);
   const shown = (mmH: number): number => figures.fromMetric('rain', mmH);
-  const ticks = ticksOver(0, shown(Math.max(LEAST_AXIS_MM_H, ...points.map((p) => p.precipMmH))));
-  const along = [0, 0.5, 1].map((share) => ({
-    km: share * distanceKm,
-    label: figures.time(
-      moment(startAt)
-        .add(share * durationMin, 'minutes')
-        .toISOString(),
-    ),
+  const ticks = ticksOver(0, shown(Math.max(LEAST_AXIS_MM_H, ...bars.map((bar) => bar.precipMmH))));
+  const along = distanceMarks(distanceKm, figures, 4).map((mark) => ({
+    ...mark,
+    below: figures.clockTime(etaAt(leg, mark.km)),
   }));
-  const summary = rainSummary(points, figures);
-  const midway = (index: number, other: number): number =>
-    (points[index]!.km + (points[other] ?? points[index]!).km) / 2;
 
   return (
-    <Card>
-      <ThemedText>{summary}</ThemedText>
+    <>
       <Chart
         summary={summary}
         distanceKm={distanceKm}
@@ -64,22 +39,16 @@ export function RainCard({ forecast, figures }: TabProps): ReactNode {
       >
         {({ x, y }) => (
           <>
-            {points.map(({ km, precipMmH }, index) => {
-              const [from, to] = [x(midway(index, index - 1)), x(midway(index, index + 1))];
-              const top = y(shown(precipMmH));
-              return (
-                precipMmH > 0 && (
-                  <Rect
-                    key={km}
-                    x={from}
-                    y={top}
-                    width={Math.max(1, to - from - 1)}
-                    height={y(0) - top}
-                    fill={water}
-                  />
-                )
-              );
-            })}
+            {bars.map(({ fromKm, toKm, precipMmH, likely }) => (
+              <Rect
+                key={fromKm}
+                x={x(fromKm)}
+                y={y(shown(precipMmH))}
+                width={Math.max(1, x(toKm) - x(fromKm) - 1)}
+                height={y(0) - y(shown(precipMmH))}
+                fill={likely ? water : possible}
+              />
+            ))}
             <Path
               d={linePath(
                 points.map((p) => ({ x: x(p.km), y: y((ticks.at(-1)! * p.precipProbPct) / 100) })),
@@ -94,10 +63,24 @@ export function RainCard({ forecast, figures }: TabProps): ReactNode {
       </Chart>
       <Legend
         entries={[
-          { label: words.intensity, color: water },
+          ...(bars.some(({ likely }) => likely) ? [{ label: words.intensity, color: water }] : []),
+          ...(bars.some(({ likely }) => !likely)
+            ? [{ label: words.unlikely, color: possible }]
+            : []),
           { label: words.chance, color: text, mark: 'dashes' },
         ]}
       />
+    </>
+  );
+}
+
+export function RainCard({ leg, figures }: LegProps): ReactNode {
+  const summary = rainSummary(leg, figures);
+  const isDry = ridePoints(leg).every((point) => wetness(point) === 'dry');
+  return (
+    <Card>
+      <ThemedText>{summary}</ThemedText>
+      {!isDry && <RainChart leg={leg} figures={figures} summary={summary} />}
     </Card>
   );
 }

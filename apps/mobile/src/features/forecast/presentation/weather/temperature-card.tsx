@@ -6,27 +6,22 @@ import { useColors } from '@/theme/theme';
 import { DASHES, Legend } from '../legend';
 import { linePath, ticksOver } from '../plotting';
 import { ridePoints, temperatureRange } from '../ride-points';
-import type { TabProps } from '../tab-props';
-import { Chart } from './chart';
+import type { LegProps } from '../tab-props';
+import { Chart, distanceMarks } from './chart';
 
 const words = strings.weather;
 /** Room above and below the lines, which also gives steady weather an axis. */
 const HEADROOM = 1.5;
 
-export function TemperatureCard({ forecast, figures }: TabProps): ReactNode {
+export function TemperatureCard({ leg, figures }: LegProps): ReactNode {
   const { accent, text } = useColors();
-  const points = ridePoints(forecast);
+  const points = ridePoints(leg);
   const air = points.map(({ tempC }) => tempC);
   const feels = points.map(({ feelsLikeC }) => feelsLikeC);
   const shown = (celsius: number): number => figures.fromMetric('temperature', celsius);
   const all = [...air, ...feels].map(shown);
-  const length = figures.fromMetric('distance', forecast.distanceKm);
-  const along = ticksOver(0, length, 5)
-    .filter((tick) => tick <= length)
-    .map((tick, index, ticks) => ({
-      km: figures.toMetric('distance', tick),
-      label: index === ticks.length - 1 ? `${tick} ${figures.label('distance')}` : String(tick),
-    }));
+  const distanceKm = points.at(-1)!.km;
+  const along = distanceMarks(distanceKm, figures, 5);
   const summary = words.temperatureSummary(
     temperatureRange(air, figures),
     temperatureRange(feels, figures),
@@ -37,7 +32,7 @@ export function TemperatureCard({ forecast, figures }: TabProps): ReactNode {
       <ThemedText>{summary}</ThemedText>
       <Chart
         summary={summary}
-        distanceKm={forecast.distanceKm}
+        distanceKm={distanceKm}
         along={along}
         left={{
           unit: figures.label('temperature'),

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { Card, Fact, Section } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { ridePoints } from '../ride-points';
-import type { TabProps } from '../tab-props';
+import type { LegProps } from '../tab-props';
 import { RainCard } from './rain-card';
 import { TemperatureCard } from './temperature-card';
 import { WindTable } from './wind-table';
 
 const words = strings.weather;
 
-export function WeatherTab(props: TabProps): ReactNode {
-  const points = ridePoints(props.forecast);
+export function WeatherTab(props: LegProps): ReactNode {
+  const points = ridePoints(props.leg);
   const humidities = points.flatMap(({ humidityPct }) => humidityPct ?? []);
   const humidity = humidities.length > 0 ? words.percent(Math.max(...humidities)) : words.unknown;
   return (

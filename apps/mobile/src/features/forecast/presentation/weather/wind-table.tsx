@@ -3,17 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { Action, Card, ThemedText } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { space } from '@/theme/theme';
-import type { TabProps } from '../tab-props';
+import type { LegProps } from '../tab-props';
 import { compassPoint, windEffect } from '../wind';
 
 const words = strings.weather;
 const FIRST_ROWS = 12;
 
-export function WindTable({ forecast: { segments, samples }, figures }: TabProps): ReactNode {
+export function WindTable({ leg: { segments, samples }, figures }: LegProps): ReactNode {
   const [showAll, setShowAll] = useState(segments.length <= FIRST_ROWS);
+  const hasGusts = samples.some(({ gustKmh }) => gustKmh !== undefined);
   const heads = [
     figures.label('distance'),
     figures.label('speed'),
+    ...(hasGusts ? [words.gusts] : []),
     words.windFrom,
     words.windEffect,
   ];
@@ -50,8 +52,13 @@ export function WindTable({ forecast: { segments, samples }, figures }: TabProps
                   style={styles.first}
                 >{`${distance(startKm)}–${distance(endKm)}`}</ThemedText>
                 <ThemedText role="cell" kind="small" style={styles.cell}>
-                  {figures.bare('speed', wind.windKmh)}
+                  {figures.bare('wind', wind.windKmh)}
                 </ThemedText>
+                {hasGusts && (
+                  <ThemedText role="cell" kind="small" style={styles.cell}>
+                    {figures.bare('wind', Math.max(wind.windKmh, wind.gustKmh ?? 0))}
+                  </ThemedText>
+                )}
                 <ThemedText role="cell" kind="small" style={styles.cell}>
                   {effect === 'calm' ? '–' : compassPoint(wind.windFromDeg)}
                 </ThemedText>

@@ -1,0 +1,101 @@
+import { capitalised, inWords, startsInPocket, type Figures } from '@cwg/advice';
+import type { Change } from '@cwg/contracts';
+import { garmentList } from '@/localization/garments';
+import { strings } from '@/localization/strings';
+
+const words = strings.wear;
+
+export interface StopView {
+  at: string;
+  /** Where, and then when. */
+  heading: string;
+  lines: string[];
+  /** Quieter than the lines. */
+  notes: string[];
+}
+
+function itemsOf(changes: readonly Change[]): string[] {
+  return [...new Set(changes.map(({ item }) => item))];
+}
+
+function headingOf({ km, at, landmark, rideHome }: Change, figures: Figures): string {
+  const marker = figures.place(km);
+  const place = landmark ? words.landmarks[landmark](marker) : capitalised(marker);
+  const where = !rideHome ? place : km === 0 ? words.beforeRideHome : words.onRideHome(place);
+  return `${where} · ${figures.time(at)}`;
+}
+
+function stopAt(here: readonly Change[], figures: Figures): StopView {
+  const lines = (['off', 'on'] as const).flatMap((action) => {
+    const items = itemsOf(here.filter((change) => change.action === action));
+    return items.length > 0 ? words.stop[action](garmentList(items)) : [];
+  });
+  return { at: here[0]!.at, heading: headingOf(here[0]!, figures), lines, notes: [] };
+}
+
+function isWornAt(item: string, at: string, changes: readonly Change[]): boolean {
+  const last = changes.findLast((change) => change.item === item && change.at <= at);
+  return last ? last.action === 'on' : !startsInPocket(item, changes);
+}
+
+/** All the descents of a leg as one instruction. `ons` are the changes at their tops. */
+function descents(ons: readonly Change[], changes: readonly Change[], figures: Figures): StopView {
+  const tops = ons.filter((change, index) => change.at !== ons[index - 1]?.at);
+  const placesOf = (some: readonly Change[]): string =>
+    `${figures.marker} ${inWords(some.map(({ km }) => figures.bare('distance', km)))}`;
+  const kit = itemsOf(ons);
+  const instruction = tops.length > 1 ? words.forEachDescent : words.forOneDescent;
+
+  const exceptions = new Map<string, string[]>();
+  for (const item of kit) {
+    const wornAt = tops.filter(({ at }) => isWornAt(item, at, changes));
+    const places = placesOf(wornAt);
+    if (wornAt.length < tops.length)
+      exceptions.set(places, [...(exceptions.get(places) ?? []), item]);
+  }
+  const comesOff = (on: Change): boolean =>
+    changes.find(({ item, at }) => item === on.item && at > on.at)?.landmark === 'bottom';
+  const keptOn = tops.flatMap((top) => {
+    const kept = itemsOf(ons.filter((on) => on.at === top.at && !comesOff(on)));
+    const hasBottom = changes.some(({ at, rideHome }) => at > top.at && rideHome === top.rideHome);
+    return kept.length > 0 && hasBottom
+      ? words.keepOn(garmentList(kept), figures.place(top.km))
+      : [];
+  });
+  return {
+    at: tops[0]!.at,
+    heading: tops[0]!.rideHome ? words.descentsHome : words.descents,
+    lines: [instruction(capitalised(garmentList(kit)), placesOf(tops))],
+    notes: [
+      ...[...exceptions].map(([places, items]) =>
+        words.onlyAt(capitalised(garmentList(items)), places),
+      ),
+      ...(ons.some(comesOff) ? [words.offAtBottom] : []),
+      ...keptOn,
+    ],
+  };
+}
+
+/** What changes on the way, in ride order. */
+export function stopsView(all: readonly Change[], figures: Figures): StopView[] {
+  const changes = all.filter(({ ifRain }) => !ifRain);
+  // What was on before its descent has no place in the instruction, so its coming off is told.
+  const isInstructed = (change: Change): boolean =>
+    !!change.forDescent &&
+    (change.action === 'on' ||
+      !!changes.findLast(({ item, at }) => item === change.item && at < change.at)?.forDescent);
+  const others = changes.filter((change) => !isInstructed(change));
+  const stops = [...new Set(others.map(({ at }) => at))].map((time) =>
+    stopAt(
+      others.filter(({ at }) => at === time),
+      figures,
+    ),
+  );
+  const instructions = [false, true].flatMap((isHome) => {
+    const ons = changes.filter(
+      (one) => one.forDescent && one.action === 'on' && !!one.rideHome === isHome,
+    );
+    return ons.length > 0 ? descents(ons, changes, figures) : [];
+  });
+  return [...instructions, ...stops].sort((a, b) => a.at.localeCompare(b.at));
+}

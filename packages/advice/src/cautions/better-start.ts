@@ -1,0 +1,90 @@
+import { HOUR_MS, MINUTE_MS, startTimeProblem, type Avoided, type Effort } from '@cwg/contracts';
+import type { PointForecast } from '../hourly-weather';
+import { needsRainJacket } from '../plan/2-needs/rain-shells';
+import { darkMinutes } from '../readings/darkness';
+import { WeatherGap } from '../readings/interpolate';
+import { readLeg, type LegReadings } from '../readings/leg-readings';
+import { isLikely } from '../readings/rain';
+import { delayed, type Ride } from '../ride';
+import { advisesAgainstRiding } from './cautions';
+import { weatherHazards } from './weather-hazards';
+
+export const BETTER_START_REACH_MS = 3 * HOUR_MS;
+const STEP_MS = 15 * MINUTE_MS;
+
+export interface OtherStart {
+  startAt: number;
+  avoids: Avoided;
+}
+
+/** What is wrong with a leg at one start time. */
+export interface Drawbacks {
+  /** The most dangerous first. */
+  avoidable: Avoided[];
+  /** What is not worth moving a ride for, but must not be brought on by moving it. */
+  others: string[];
+  darkMin: number;
+}
+
+export function drawbacksOf(leg: LegReadings, effort: Effort): Drawbacks {
+  const hazards = weatherHazards(leg, effort);
+  const avoidable = hazards.map(({ kind }) => kind as Avoided);
+  const others: string[] = hazards.filter(advisesAgainstRiding).map(({ kind }) => `severe ${kind}`);
+  if (needsRainJacket(leg)) avoidable.push('rain-gear');
+  if (leg.readings.some(isLikely) || leg.samples.some(isLikely)) others.push('rain');
+  return { avoidable, others, darkMin: darkMinutes(leg.dark) };
+}
+
+function gainOf(planned: Drawbacks, other: Drawbacks): Avoided | undefined {
+  const bringsOn =
+    other.darkMin > planned.darkMin ||
+    other.avoidable.some((one) => !planned.avoidable.includes(one)) ||
+    other.others.some((one) => !planned.others.includes(one));
+  if (bringsOn) return undefined;
+  const avoided = planned.avoidable.filter((one) => !other.avoidable.includes(one));
+  const staysDry = avoided.includes('rain-gear') && !other.others.includes('rain');
+  return staysDry ? 'rain' : avoided[0];
+}
+
+/**
+ * The nearest start that avoids a drawback and brings on none. The weather is hourly, so whole
+ * hours are tried first, and then the quarters before the first that helps. `forecasts` answers
+ * `weatherRequests(out, BETTER_START_REACH_MS)`.
+ */
+export function betterStart(
+  ride: Ride,
+  planned: Drawbacks,
+  forecasts: readonly PointForecast[],
+  now: number,
+): OtherStart | undefined {
+  const [out, home] = ride.legs;
+  const attempt = (delay: number): OtherStart | undefined => {
+    const startAt = out.startAt + delay;
+    if (startAt < now || startTimeProblem(startAt, now)) return undefined;
+    if (home && out.finishAt + delay > home.startAt) return undefined;
+    try {
+      const other = drawbacksOf(readLeg(delayed(out, delay), ride, forecasts), ride.effort);
+      const avoids = gainOf(planned, other);
+      return avoids && { startAt, avoids };
+    } catch (error) {
+      if (error instanceof WeatherGap) return undefined;
+      throw error;
+    }
+  };
+
+  // The earliest start that is still to come, on a quarter of an hour from the planned one.
+  const earliest = -Math.floor((out.startAt - now) / STEP_MS) * STEP_MS;
+  for (let reach = HOUR_MS; reach <= BETTER_START_REACH_MS; reach += HOUR_MS) {
+    const edges = [reach, Math.max(-reach, earliest)].filter(
+      (delay, side) => side === 0 || -delay > reach - HOUR_MS,
+    );
+    const ways = edges.filter((delay) => attempt(delay)).map(Math.sign);
+    for (let away = reach - HOUR_MS + STEP_MS; ways.length > 0 && away <= reach; away += STEP_MS) {
+      for (const way of ways) {
+        const found = attempt(way * away);
+        if (found) return found;
+      }
+    }
+  }
+  return undefined;
+}

@@ -1,0 +1,171 @@
+import { GARMENTS } from '@cwg/contracts';
+import { describe, expect, test } from 'vitest';
+import { courseOf, northbound, rideAdvice, through } from './support';
+
+const at = (time) => `2027-06-12T${time}:00.000Z`;
+const clock = (instant) => instant.slice(11, 16);
+
+describe('a planned stop', () => {
+  test('shifts every later time, and leaves the riding time', () => {
+    const advice = rideAdvice({
+      km: 20,
+      pauses: [
+        { km: 12, minutes: 15 },
+        { km: 5, minutes: 30 },
+      ],
+    });
+    expect(advice.segments.map(({ etaAt }) => clock(etaAt))).toEqual([
+      '09:12',
+      '09:54',
+      '10:21',
+      '10:33',
+    ]);
+    expect([advice.ride.legs[0].durationMin, clock(advice.finishAt)]).toEqual([48, '10:33']);
+  });
+
+  test('gathers the changes, and does not count as a stop', () => {
+    const warming = { km: 80, tempC: through([0, 9], [4, 20]) };
+    expect(rideAdvice(warming).stopsKm).not.toEqual([]);
+    const cafe = rideAdvice({ ...warming, pauses: [{ km: 33, minutes: 15 }] });
+    expect(cafe.stopsKm).toEqual([]);
+    expect(
+      new Set(cafe.changes.map(({ km, landmark, at: time }) => `${landmark} ${km} ${clock(time)}`)),
+    ).toEqual(new Set(['pause 33 10:34']));
+  });
+
+  test('of 20 minutes or more has the rider set off cold', () => {
+    const after = (minutes) => rideAdvice({ tempC: 17, pauses: [{ km: 22, minutes }] });
+    expect(after(19).all).toEqual(['jersey', 'shorts']);
+    expect(after(20).item('arm-warmers').reason).toBe(
+      'Bare arms would feel 15 °C setting off again at 10:12',
+    );
+    const bonuses = after(20)
+      .read()[0]
+      .readings.filter(({ km }) => km >= 22 && km <= 30);
+    expect(bonuses.map(({ km, motion }) => [km, motion.effortBonusC])).toEqual([
+      [22, 3],
+      [22, 0],
+      [25, 0],
+      [30, 3],
+    ]);
+  });
+
+  test('is somewhere to take off what cannot change by the road', () => {
+    const ownedItems = GARMENTS.filter((item) => item !== 'leg-warmers');
+    const advice = rideAdvice({
+      km: 80,
+      tempC: through([1, 4], [4, 24]),
+      pauses: [{ km: 25, minutes: 180 }],
+      rider: { ownedItems },
+    });
+    expect(['tights', 'base-layer', 'shorts'].flatMap(advice.changesOf)).toEqual([
+      'off 13:00',
+      'off 13:00',
+      'on 13:00',
+    ]);
+    expect(advice.takeBag).toBe(true);
+  });
+
+  test('through the whole night needs no lights', () => {
+    const night = { start: at('18:00'), pauses: [{ km: 25, minutes: 600 }] };
+    expect(rideAdvice(night).all).not.toContain('lights');
+    expect(rideAdvice({ ...night, pauses: [] }).all).toContain('lights');
+  });
+});
+
+describe('the ride home', () => {
+  const commute = {
+    km: 16,
+    effort: 'easy',
+    backAt: at('19:30'),
+    tempC: through([0, 20], [8, 20], [10, 11]),
+    precipProbPct: (hours) => (hours >= 10 ? 90 : 0),
+    precipMmH: 3,
+  };
+
+  test('leaves the core list to the ride out, and carries what only it needs', () => {
+    const advice = rideAdvice(commute);
+    expect(advice.core).toEqual(['jersey', 'shorts']);
+    expect(advice.pocketed).toEqual(advice.extras);
+    expect(advice.extras).toEqual(
+      expect.arrayContaining(['rain-jacket', 'lights', 'leg-warmers', 'arm-warmers']),
+    );
+    for (const item of advice.extras) {
+      expect(advice.item(item)).toMatchObject({ packOnly: true, rideHome: true });
+      expect(advice.changesOf(item)).toEqual(['on 19:30']);
+    }
+  });
+
+  test('goes the other way, and has cautions of its own', () => {
+    const { legs, cautions } = rideAdvice({
+      ...commute,
+      windKmh: (hours) => (hours > 5 ? 45 : 10),
+    });
+    expect(legs.map(({ start }) => start.headwindKmh)).toEqual([10, -45]);
+    expect(cautions).toMatchObject([
+      { rideHome: true, message: expect.stringMatching(/^Ride home: Strong wind/) },
+    ]);
+  });
+
+  test('keeps long sleeves and tights on unless it is warm', () => {
+    const evening = (homeC) =>
+      rideAdvice({ km: 16, backAt: at('17:00'), tempC: through([1, 0], [7, homeC]) });
+    expect(evening(14).changesOf('tights')).toEqual([]);
+    expect(evening(14).all).not.toContain('jersey');
+    expect(evening(20).changesOf('tights')).toEqual(['off 17:00']);
+  });
+
+  test('takes longer uphill, at the pace that the rider chose', () => {
+    const course = courseOf(northbound(10, through([0, 700], [10, 400])));
+    const [out, home] = rideAdvice({ course, durationMin: 20, backAt: at('17:00') }).ride.legs;
+    expect(home.ridingMin / out.ridingMin).toBeGreaterThan(2);
+  });
+});
+
+describe('a better start', () => {
+  const rainBetween = (from, to) => ({
+    km: 25,
+    precipMmH: 2,
+    precipProbPct: (hours) => (hours >= from && hours <= to ? 100 : 0),
+  });
+
+  test('is the nearest that stays dry, later or earlier', () => {
+    expect(rideAdvice(rainBetween(-9, 1)).better()).toBe('10:45 rain');
+    expect(rideAdvice(rainBetween(1, 9)).better()).toBe('07:45 rain');
+  });
+
+  test('is at most 3 hours away', () => {
+    expect(rideAdvice(rainBetween(-9, 2)).better()).toBe('11:45 rain');
+    expect(rideAdvice(rainBetween(-9, 3)).better()).toBeUndefined();
+  });
+
+  test('is not in the past', () => {
+    expect(rideAdvice({ ...rainBetween(1, 9), now: at('07:40') }).better()).toBe('07:45 rain');
+    expect(rideAdvice({ ...rainBetween(1, 9), now: at('07:46') }).better()).toBeUndefined();
+  });
+
+  test('avoids a caution', () => {
+    expect(rideAdvice({ km: 25, windKmh: through([0, 50], [2, 10]) }).better()).toBe('09:45 wind');
+  });
+
+  test('brings on no darkness, rain or caution of its own', () => {
+    const late = { ...rainBetween(-9, 1), start: at('17:00') };
+    expect(rideAdvice(late).better()).toBeUndefined();
+    expect(
+      rideAdvice({ ...rainBetween(-9, 1), windKmh: through([1, 0], [2, 50]) }).better(),
+    ).toBeUndefined();
+    const windy = { km: 25, windKmh: through([0, 50], [2, 10]) };
+    expect(
+      rideAdvice({ ...windy, precipProbPct: (hours) => (hours >= 2 ? 100 : 0) }).better(),
+    ).toBeUndefined();
+  });
+
+  test('arrives before the ride home leaves', () => {
+    expect(rideAdvice({ ...rainBetween(-9, 1), backAt: at('12:00') }).better()).toBe('10:45 rain');
+    expect(rideAdvice({ ...rainBetween(-9, 1), backAt: at('11:30') }).better()).toBeUndefined();
+  });
+
+  test('is not offered where nothing is wrong', () => {
+    expect(rideAdvice({ precipProbPct: (hours) => (hours < 1 ? 30 : 0) }).better()).toBeUndefined();
+  });
+});
