@@ -32,10 +32,13 @@ for (const colorScheme of ['light', 'dark']) {
 
     await page.goto(server.url);
     await audit(rider.button('Connect with Strava'));
+    await open(rider.button('Forgot your password?'), rider.button('Reset and sign in'));
     await rider.signIn();
     await audit(rider.button('Import a GPX file'));
     await open(rider.button('Import a GPX file'), rider.button('Choose a GPX file'));
     await open(rider.button('Try a sample route'), rider.button('Forecast'));
+    await open(rider.button('Delete route'), rider.button('Cancel'));
+    await rider.answer('Cancel');
     await open(rider.button('Forecast'), rider.button(/^Cap/));
     await open(rider.button(/^Cap/), rider.text('Your offset'));
     await open(page.getByRole('switch'), rider.text('On all the way'));
@@ -50,6 +53,7 @@ for (const colorScheme of ['light', 'dark']) {
     for (const [name, landmark] of [
       ['Upgrade', 'Subscribe'],
       ['Connections', 'Connect with Strava'],
+      ['Change password', 'Save new password'],
       ['Delete account', 'Delete my account'],
     ]) {
       await open(rider.button(name), rider.button(landmark));

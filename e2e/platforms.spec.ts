@@ -34,5 +34,58 @@ test('platform sign-in, after first refusing it', async ({ rider, page, server }
   await rider.button('Allow').click();
   await expect(rider.button(/Komoot \d/).first()).toBeVisible();
   await rider.tab('Account').click();
-  await expect(rider.text('Signed in with a cycling platform')).toBeVisible();
+  await expect(rider.text('Your only way in')).toBeVisible();
+});
+
+test('a disconnected platform is still a way in, and Account lists it', async ({
+  rider,
+  page,
+  server,
+}) => {
+  const approve = async (platform) => {
+    await rider.button(`Connect with ${platform}`).click();
+    await rider.button('Allow').click();
+  };
+  await page.goto(server.url);
+  await approve('Strava');
+  await rider.button('Connections').click();
+  await approve('Komoot');
+  await rider.button('Disconnect Strava').click();
+  await rider.answer('Delete the routes');
+  await rider.back();
+  await rider.tab('Account').click();
+  await expect(rider.button(/^Remove (Strava|Komoot)$/)).toHaveCount(2);
+  await rider.button('Sign out').click();
+
+  await approve('Strava');
+  await expect(rider.button(/Komoot \d/).first()).toBeVisible();
+});
+
+test('Strava is credited, and what came from it leaves the device when access is revoked', async ({
+  rider,
+  account,
+  page,
+}) => {
+  await account.connect('strava');
+  const { routes } = await account.read('/routes');
+  await account.addForecast(routes.find(({ name }) => name === 'Sunday club loop'));
+  const credit = rider.text('Powered by Strava');
+  await account.open();
+  await expect(credit).toBeVisible();
+  for (const screen of [/^Sunday club loop Strava/, /Test weather/, 'Connections']) {
+    await rider.button(screen).click();
+    await expect(rider.button('Back')).toBeVisible();
+    await expect(credit).toBeVisible();
+    await rider.back();
+  }
+
+  const { url } = (await account.post('/connections/strava/start')).body;
+  await fetch(new URL('/strava/settings/revoke', url), {
+    method: 'POST',
+    body: new URLSearchParams({ athlete: '77' }),
+  });
+  await expect.poll(async () => (await account.read('/routes')).routes).toEqual([]);
+  await page.reload();
+  await expect(rider.button('Reconnect Strava')).toBeVisible();
+  await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).not.toContain('Sunday');
 });

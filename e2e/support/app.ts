@@ -7,6 +7,7 @@ import { fileURLToPath } from 'node:url';
 import { northboundGpx } from '../../apps/server/test/support/gpx';
 import { BUILT, runServer } from '../../apps/server/test/support/server-process';
 import { weatherFixture } from '../../apps/server/test/support/weather-fixture';
+import { accountOn } from './account';
 import { lineOf } from './line';
 
 export const SHARED_GPX = fileURLToPath(new URL('../../../shared/gpx/', import.meta.url));
@@ -16,7 +17,9 @@ export const hasSharedGpx = existsSync(SHARED_GPX);
 export function riderOn(page, url) {
   const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' });
   const tab = (name) => page.getByRole('tab', { name });
-  const text = (words) => page.getByText(words).filter({ visible: true });
+  // Other tabs stay drawn beneath the one in front.
+  const inFront = page.locator(':visible:not([aria-hidden=true] *)');
+  const text = (words) => page.getByText(words).and(inFront);
   const pick = async (file) => {
     const chooser = page.waitForEvent('filechooser');
     await button('Choose a GPX file').click();
@@ -33,13 +36,21 @@ export function riderOn(page, url) {
     text,
     pick,
     radio: (name) => page.getByRole('radio', { name, exact: true }),
+    checkbox: (name) => page.getByRole('checkbox', { name, exact: true }),
+    async fill(fields) {
+      for (const [label, value] of Object.entries(fields)) {
+        await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(value);
+      }
+    },
     answer: (name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
     back: () => button('Back').click(),
-    async signIn(email = `${randomUUID()}@example.com`) {
+    /** To the account of `known`, or else a new one. */
+    async signIn(known = undefined) {
+      const email = known ?? `${randomUUID()}@example.com`;
       await page.goto(url);
-      await page.getByLabel('E-mail').fill(email);
-      await page.getByLabel('Password').fill('a long password');
+      await this.fill({ 'E-mail': email, Password: 'a long password' });
       await button('Continue').click();
+      if (!known) await this.answer('Create account');
       await expect(text('Your rides')).toBeVisible();
       return email;
     },
@@ -71,10 +82,16 @@ export const test = base.extend({
     const dir = mkdtempSync(join(tmpdir(), 'cwg-e2e-'));
     const { WEATHER_FIXTURE, setWeather } = weatherFixture(dir);
     const server = runServer([...BUILT, '--demo'], { PORT: '0', DATA_DIR: dir, WEATHER_FIXTURE });
-    await provide({ url: await server.listening(), setWeather });
+    const command = async (...words) => {
+      const run = runServer([...BUILT, ...words], { DATA_DIR: dir });
+      await run.exited;
+      return run.output().match(/^\S+$/m)[0];
+    };
+    await provide({ url: await server.listening(), setWeather, command });
     await server.stop();
     rmSync(dir, { recursive: true });
   },
+  account: async ({ page, server }, provide) => provide(await accountOn(page, server.url)),
   line: async ({ page }, provide) => {
     await provide(await lineOf(page));
     await page.unrouteAll({ behavior: 'ignoreErrors' });

@@ -91,7 +91,8 @@ test('the device id of an older install moves to the keychain, and outlives a re
   await go('/account');
   await tap('Sign out');
   await seen('Dress for the whole ride');
-  expect(await signIn({ forecastsLeft: 19 })).toContain('@');
+  await signIn({ forecastsLeft: 19 });
+  expect(await AsyncStorage.getItem('cwg:device-id')).toBe(keychain.get('cwg.device-id'));
 });
 
 test('the advice and a failure are read out, and a deletion asks in the phone’s own dialog', async () => {

@@ -150,8 +150,9 @@ test('trying again after a lost answer spends one forecast', async () => {
 });
 
 test('a US phone starts in miles, and a change that fails to save is undone aloud', async () => {
-  getLocales.mockReturnValueOnce([{ measurementSystem: 'us', regionCode: 'US' }]);
-  await signIn();
+  const usual = getLocales.getMockImplementation();
+  getLocales.mockImplementation(() => [{ measurementSystem: 'us', regionCode: 'US' }]);
+  await signIn().finally(() => getLocales.mockImplementation(usual));
   await go('/preferences');
   await tap('Easy: faster');
   expect(await seen('13 mph')).toBeOnTheScreen();

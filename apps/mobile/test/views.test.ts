@@ -43,7 +43,9 @@ describe('the Wear tab', () => {
   test('leads with what is worn at the start, and the weather in a line', () => {
     const showery = forecastOf({ ...evening, precipProbPct: (hours) => 25 * hours, precipMmH: 1 });
     expect(weatherLine(showery, figures)).toBe('Feels like 2 to 15 °C · rain from 10:36');
-    expect(outfitAtStart(forecastOf(evening).recommendation).title).toBe('Jersey, shorts and arm warmers');
+    expect(outfitAtStart(forecastOf(evening).recommendation).title).toBe(
+      'Jersey, shorts and arm warmers',
+    );
   });
 
   test('names the big things of a winter list, and lets the small ones share a line', () => {

@@ -1,5 +1,6 @@
 import { connections } from '@/features/connections/application/connections';
 import { useSyncWatch } from '@/features/connections/application/use-sync-watch';
+import { waysIn } from '@/features/connections/application/ways-in';
 import { forecastList } from '@/features/forecast/application/forecasts';
 import { patternList } from '@/features/history/application/patterns';
 import { routeList } from '@/features/routes/application/routes';
@@ -9,7 +10,7 @@ import { useRefreshing } from '@/infrastructure/server-copy';
 
 /** A sync brings and removes routes, and a platform that revokes access takes their forecasts too. */
 const FROM_PLATFORMS = [routeList, forecastList, patternList];
-const SAVED = [me, connections, ...FROM_PLATFORMS];
+const SAVED = [me, waysIn, connections, ...FROM_PLATFORMS];
 
 export async function launch(): Promise<void> {
   await Promise.all(SAVED.map((copy) => copy.restore()));

@@ -83,10 +83,12 @@ function Screens(): ReactNode {
           />
           <Stack.Screen name="connections" options={{ title: strings.connections.title }} />
           <Stack.Screen name="paywall" options={{ title: strings.paywall.title }} />
+          <Stack.Screen name="change-password" options={{ title: strings.password.change }} />
           <Stack.Screen name="delete-account" options={{ title: strings.account.remove }} />
         </Stack.Protected>
         <Stack.Protected guard={status === 'signed-out'}>
           <Stack.Screen name="sign-in" options={{ headerShown: false, title: strings.appName }} />
+          <Stack.Screen name="reset-password" options={{ title: strings.password.reset }} />
         </Stack.Protected>
         <Stack.Screen name="authorized" options={{ title: strings.connections.returnTitle }} />
         <Stack.Screen name="+not-found" options={{ title: strings.common.lostTitle }} />

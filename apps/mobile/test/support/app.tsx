@@ -63,8 +63,8 @@ export async function signIn({ forecastsLeft = 20 } = {}) {
   fireEvent.changeText(await screen.findByLabelText('E-mail'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
   await tap('Continue');
+  await answer('Create account');
   await seen(`${forecastsLeft} of 20 forecasts left this week`);
-  return email;
 }
 
 export async function importFile(gpx = northboundGpx(42)) {

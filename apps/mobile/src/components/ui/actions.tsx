@@ -44,7 +44,7 @@ export function Action({
   return (
     <Pressable
       role="button"
-      aria-label={label}
+      aria-label={icon && label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { fonts, radius, space, TOUCH_TARGET, useColors } from '@/theme/theme';
 import { ThemedText } from './themed-text';
-import { Column, fill } from './layout';
+import { Column, fill, Row } from './layout';
 import { useSpoken } from './use-spoken';
 
 export function useInputLook(): TextStyle {
@@ -35,21 +35,26 @@ interface FieldProps extends TextInputProps {
   label: string;
   problem?: string;
   grow?: boolean;
+  /** A button at the end of the line. */
+  beside?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, problem, grow, ...input }: FieldProps): ReactNode {
+export function Field({ label, problem, grow, beside, ...input }: FieldProps): ReactNode {
   const look = useInputLook();
   const { danger } = useColors();
   return (
     <Column gap="xs" style={grow && fill}>
       <ThemedText kind="smallStrong">{label}</ThemedText>
-      <TextInput
-        aria-label={label}
-        autoCorrect={false}
-        style={[look, problem !== undefined && { borderColor: danger }]}
-        {...input}
-      />
+      <Row gap="xs">
+        <TextInput
+          aria-label={label}
+          autoCorrect={false}
+          style={[look, fill, { minWidth: 0 }, problem !== undefined && { borderColor: danger }]}
+          {...input}
+        />
+        {beside}
+      </Row>
       <FieldError>{problem}</FieldError>
     </Column>
   );

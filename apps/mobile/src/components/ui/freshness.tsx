@@ -23,13 +23,14 @@ function SlowNotice(): ReactNode {
 
 /** Refreshes what a page shows while it is in front, and says so when that may be out of date. */
 export function Freshness({ shows }: { shows: Shown }): ReactNode {
-  const refreshing = useRefreshing(shows, useIsFocused());
+  const inFront = useIsFocused();
+  const refreshing = useRefreshing(shows, inFront);
   const failure = useStandingFailure(refreshing.failure);
   const hasSubject = shows[0].use((value) => value !== null);
   const retry = (): Promise<unknown> => refreshAll(shows);
 
   if (!hasSubject) return <LoadingOrFailure failure={failure} onRetry={retry} />;
-  if (!failure) return refreshing.busy && <SlowNotice />;
+  if (!failure) return inFront && refreshing.busy && <SlowNotice />;
   const calm = { offline: words.offline, reconnected: words.updating }[failure.code];
   return (
     <Notice warn={!calm} action={{ label: strings.common.retry, onPress: retry }}>

@@ -24,6 +24,7 @@ export { TaskAction } from './task-action';
 export { TimeField } from './time-field';
 export { announce, Toasts } from './toasts';
 export { CheckRow, SwitchLine } from './toggles';
+export { useForm } from './use-form';
 export { useLoaded } from './use-loaded';
 export { useNow } from './use-now';
 export { useReducedMotion } from './use-reduced-motion';

@@ -1,4 +1,4 @@
-import { TRIAL_DAYS, type User } from '@cwg/contracts';
+import { RESET_CODE_HOURS, TRIAL_DAYS, type User } from '@cwg/contracts';
 
 export const accountStrings = {
   signIn: {
@@ -6,7 +6,16 @@ export const accountStrings = {
     pitch: 'What to wear and what to pack, from the weather along your route.',
     email: 'E-mail',
     password: 'Password',
-    hint: 'New here? This creates your account.',
+    show: 'Show',
+    hide: 'Hide',
+    hint: 'New here? Choose a password, and continue to create your account.',
+    forgot: 'Forgot your password?',
+    create: {
+      question: 'Create a new account?',
+      detail: (email: string): string =>
+        `There is no account for ${email}. If you have one already, cancel and check the address.`,
+      confirm: 'Create account',
+    },
     submit: 'Continue',
     endings: {
       deleted: 'Your account is deleted.',
@@ -14,9 +23,33 @@ export const accountStrings = {
     },
     withPlatform: 'Or sign in with your cycling platform',
   },
+  password: {
+    current: 'Current password',
+    next: 'New password',
+    change: 'Change password',
+    changeDetail: 'Your other devices will be signed out.',
+    changeNow: 'Save new password',
+    changed: 'Your password is changed.',
+    reset: 'Reset password',
+    resetDetail: `Ask whoever runs this server for a reset code. It works once, for ${RESET_CODE_HOURS} hours, and signs out your other devices.`,
+    code: 'Reset code',
+    resetNow: 'Reset and sign in',
+  },
+  waysIn: {
+    title: 'Ways to sign in',
+    password: 'E-mail and password',
+    athlete: (id: string): string => `Athlete ${id}`,
+    onlyAthlete: (id: string): string => `Athlete ${id}. Your only way in, so it stays.`,
+    remove: (name: string): string => `Remove ${name}`,
+    question: (name: string): string => `Stop signing in with ${name}?`,
+    detail: (name: string): string => `${name} will no longer open this account.`,
+    detailConnected: (name: string): string =>
+      `${name} will no longer open this account, and is disconnected too. Your routes stay.`,
+    confirm: 'Remove',
+    removed: (name: string): string => `${name} no longer opens this account.`,
+  },
   account: {
     title: 'Account',
-    platformOnly: 'Signed in with a cycling platform',
     plan: 'Plan',
     plans: { free: 'Free', trial: 'Pro trial', pro: 'Pro' } satisfies Record<User['plan'], string>,
     trialEnds: (date: string): string => `Your trial ends on ${date}, with no charge.`,

@@ -3,10 +3,12 @@ import {
   connectionsSchema,
   platformListSchema,
   signInResponseSchema,
+  waysInSchema,
   type Authorization,
   type Connections,
   type PlatformList,
   type RedeemRequest,
+  type WaysIn,
 } from '@cwg/contracts';
 import { describeDevice } from '@/infrastructure/device';
 import { fetchAs } from '@/infrastructure/http';
@@ -53,4 +55,13 @@ export function requestDisconnection(
     url: `/connections/${platform}`,
     params: { routes },
   });
+}
+
+export function fetchWaysIn(): Promise<WaysIn> {
+  return fetchAs(waysInSchema, { url: '/account/ways-in' });
+}
+
+export function requestWayInRemoval(platform: string, athleteId: string): Promise<WaysIn> {
+  const url = `/account/ways-in/${platform}/${encodeURIComponent(athleteId)}`;
+  return fetchAs(waysInSchema, { method: 'delete', url });
 }

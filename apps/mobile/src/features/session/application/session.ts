@@ -1,13 +1,15 @@
-import type { Credentials } from '@cwg/contracts';
+import type { Credentials, PasswordReset } from '@cwg/contracts';
 import { create } from 'zustand';
 import { deviceId } from '@/infrastructure/device';
-import { asFailure } from '@/infrastructure/failure';
+import { asFailure, ignoring } from '@/infrastructure/failure';
 import { authorizeCalls } from '@/infrastructure/http';
 import { forgetRider } from '@/infrastructure/rider-store';
 import { secretStorage } from '@/infrastructure/secret-storage';
-import { requestDeletion, requestToken, revokeToken } from '../data/session-api';
+import { requestDeletion, requestReset, requestToken, revokeToken } from '../data/session-api';
 import { me } from './me';
 import { revokeLater } from './revocations';
+
+export { requestPasswordChange as changePassword } from '../data/session-api';
 
 const TOKEN_KEY = 'cwg.token';
 
@@ -66,8 +68,19 @@ export async function beginSession(token: string): Promise<void> {
   enter(token);
 }
 
-export async function signIn(credentials: Credentials): Promise<void> {
-  await beginSession(await requestToken(credentials));
+/** False when the address has no account. None is made, since it may be mistyped. */
+export async function signIn(credentials: Credentials): Promise<boolean> {
+  const token = await requestToken(credentials, false).catch(ignoring('not_found'));
+  if (token) await beginSession(token);
+  return Boolean(token);
+}
+
+export async function createAccount(credentials: Credentials): Promise<void> {
+  await beginSession(await requestToken(credentials, true));
+}
+
+export async function resetPassword(reset: PasswordReset): Promise<void> {
+  await beginSession(await requestReset(reset));
 }
 
 /** `anyway` is asked when the server cannot be told, since there is then no signing back in. */

@@ -1,11 +1,30 @@
-import { meSchema, signInResponseSchema, type Credentials, type Me } from '@cwg/contracts';
+import {
+  meSchema,
+  signInResponseSchema,
+  type Credentials,
+  type Me,
+  type PasswordChange,
+  type PasswordReset,
+} from '@cwg/contracts';
 import { describeDevice, deviceTimeZone } from '@/infrastructure/device';
 import { ignoring } from '@/infrastructure/failure';
 import { fetchAs, send } from '@/infrastructure/http';
 
-export async function requestToken(credentials: Credentials): Promise<string> {
-  const data = { ...credentials, ...(await describeDevice()) };
-  return (await fetchAs(signInResponseSchema, { method: 'post', url: '/auth/signin', data })).token;
+async function openSession(url: string, proof: object): Promise<string> {
+  const data = { ...proof, ...(await describeDevice()) };
+  return (await fetchAs(signInResponseSchema, { method: 'post', url, data })).token;
+}
+
+export function requestToken(credentials: Credentials, create: boolean): Promise<string> {
+  return openSession('/auth/signin', { ...credentials, create });
+}
+
+export function requestReset(reset: PasswordReset): Promise<string> {
+  return openSession('/auth/reset', reset);
+}
+
+export async function requestPasswordChange(data: PasswordChange): Promise<void> {
+  await send({ method: 'put', url: '/auth/password', data });
 }
 
 export async function fetchMe(): Promise<Me> {

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { Action, ask, Card, ThemedText, Overline, Page, useNow, useTask } from '@/components/ui';
 import { planAt } from '@/features/billing/application/plan';
 import { RestoreAction } from '@/features/billing/presentation/restore-action';
+import { waysIn } from '@/features/connections/application/ways-in';
+import { WaysInSection } from '@/features/connections/presentation/ways-in-section';
 import { dateLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
 import { me } from '../application/me';
@@ -45,13 +47,9 @@ export function AccountScreen(): ReactNode {
   const leaving = useTask(() => signOut(askToSignOutOffline));
 
   return (
-    <Page title={words.title} shows={[me]}>
-      {user && (
-        <>
-          <ThemedText tone="quiet">{user.email ?? words.platformOnly}</ThemedText>
-          <PlanCard user={user} />
-        </>
-      )}
+    <Page title={words.title} shows={[me, waysIn]}>
+      {user && <PlanCard user={user} />}
+      <WaysInSection />
       <Action
         look="outline"
         label={strings.connections.title}

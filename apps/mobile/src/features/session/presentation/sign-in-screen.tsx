@@ -1,40 +1,49 @@
-import { credentialsSchema } from '@cwg/contracts';
-import { useRef, useState, type ReactNode } from 'react';
+import { credentialsSchema, type Credentials } from '@cwg/contracts';
+import { router } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
 import type { TextInput } from 'react-native';
 import {
   Action,
+  ask,
   Card,
+  Column,
   ThemedText,
-  Field,
   GarmentGlyph,
   Hint,
   Notice,
   Page,
   FieldError,
   Row,
+  useForm,
   useTask,
 } from '@/components/ui';
 import { PlatformSignIn } from '@/features/connections/presentation/platform-sign-in';
 import { strings } from '@/localization/strings';
-import { signIn, useSession } from '../application/session';
+import { createAccount, signIn, useSession } from '../application/session';
+import { EmailField, PasswordField } from './credential-fields';
 
 const words = strings.signIn;
 const SHOWCASE = ['jacket', 'jersey', 'tights', 'full-gloves', 'cap'] as const;
 
-export function SignInScreen(): ReactNode {
-  const [email, setEmail] = useState('');
-  const [password, setPassword] = useState('');
-  const [tried, setTried] = useState(false);
-  const passwordInput = useRef<TextInput>(null);
-  const task = useTask(signIn);
-  const ending = useSession((session) => session.ending);
+async function offerAccount(credentials: Credentials): Promise<void> {
+  const wanted = await ask({
+    title: words.create.question,
+    detail: words.create.detail(credentials.email),
+    answers: [{ value: true, label: words.create.confirm }],
+  });
+  if (wanted) await createAccount(credentials);
+}
 
-  const form = credentialsSchema.safeParse({ email, password });
-  const problems = tried ? form.error?.flatten().fieldErrors : undefined;
-  const submit = (): void => {
-    setTried(true);
-    if (form.success) void task.run(form.data);
-  };
+export function SignInScreen(): ReactNode {
+  const ending = useSession((session) => session.ending);
+  const passwordInput = useRef<TextInput>(null);
+  const task = useTask(
+    async (credentials: Credentials) => ({ credentials, known: await signIn(credentials) }),
+    { next: ({ credentials, known }) => known || offerAccount(credentials) },
+  );
+  const { field, submit } = useForm(credentialsSchema, task.run, { email: '', password: '' });
+  const toReset = (): void =>
+    router.push({ pathname: '/reset-password', params: { email: field('email').value } });
 
   return (
     <Page title={strings.appName}>
@@ -48,32 +57,21 @@ export function SignInScreen(): ReactNode {
         <ThemedText kind="heading">{words.title}</ThemedText>
         <ThemedText tone="quiet">{words.pitch}</ThemedText>
       </Card>
-      <Field
-        label={words.email}
-        value={email}
-        onChangeText={setEmail}
-        problem={problems?.email?.[0]}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        enterKeyHint="next"
-        onSubmitEditing={() => passwordInput.current?.focus()}
-      />
-      <Field
+      <EmailField {...field('email')} onSubmitEditing={() => passwordInput.current?.focus()} />
+      <PasswordField
+        {...field('password')}
         ref={passwordInput}
         label={words.password}
-        value={password}
-        onChangeText={setPassword}
-        problem={problems?.password?.[0]}
-        secureTextEntry
         autoComplete="current-password"
-        autoCapitalize="none"
         enterKeyHint="go"
         onSubmitEditing={submit}
       />
       <FieldError>{task.failure?.message}</FieldError>
-      <Action label={words.submit} busy={task.busy} onPress={submit} />
-      <Hint>{words.hint}</Hint>
+      <Column>
+        <Action label={words.submit} busy={task.busy} onPress={submit} />
+        <Hint>{words.hint}</Hint>
+        <Action look="text" label={words.forgot} onPress={toReset} />
+      </Column>
       <PlatformSignIn />
     </Page>
   );

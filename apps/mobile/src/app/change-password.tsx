@@ -1,0 +1,1 @@
+export { ChangePasswordScreen as default } from '@/features/session/presentation/change-password-screen';
