@@ -22,6 +22,9 @@ describe.skipIf(!hasSharedGpx)('real files', () => {
     if (status !== 201) return;
 
     expect(route.name).toBe(name);
+    // This hike's altimeter leaps 67 m and back within 100 m.
+    const faults = file.startsWith('gpsbabel') ? ['false-slopes'] : [];
+    expect(route.notices.map(({ kind }) => kind)).toEqual(faults);
     expect(Math.abs(route.distanceKm / distanceKm - 1)).toBeLessThan(0.005);
     expect((await rider.get(`/routes/${route.id}`)).body.points).toHaveLength(points);
     for (const direction of ['forward', 'reverse']) {
@@ -120,9 +123,9 @@ describe('a route', () => {
   });
 
   test('with no name takes the file’s', async () => {
-    const rider = await newRider();
+    const server = await testServer();
     const nameFor = async (query) =>
-      (await rider.post(`/routes${query}`, northboundGpx(5, ' '))).body.name;
+      (await (await server.signIn()).post(`/routes${query}`, northboundGpx(5, ' '))).body.name;
     expect(await nameFor('?fileName=Sunday%20loop.v2.GPX')).toBe('Sunday loop.v2');
     expect(await nameFor('')).toBe('Unnamed route');
   });

@@ -186,7 +186,7 @@ test('answers carry security headers, and only listed origins may read them', as
 test('a fault is logged without the token, password, route or ids', async () => {
   const server = await testServer();
   const rider = await server.signIn();
-  await server.db.schema.dropTable('route_tracks').execute();
+  await server.db.schema.alterTable('route_tracks').renameTo('gone').execute();
   expect((await rider.post('/routes', northboundGpx(5))).body.error.code).toBe('internal');
   expect(server.logs).toEqual([expect.stringContaining('route_tracks')]);
   for (const secret of [rider.token, rider.login.password, '47.00'])

@@ -7,6 +7,10 @@ export const GPX_TOO_LARGE = 'That file is over 100 MB. Export the route with fe
 export const visibilitySchema = z.enum(['public', 'followers', 'private']);
 export type Visibility = z.infer<typeof visibilitySchema>;
 
+/** What an import left out or changed. The message is fit to show, whatever the kind. */
+const routeNoticeSchema = z.object({ kind: z.string(), message: z.string() });
+export type RouteNotice = z.infer<typeof routeNoticeSchema>;
+
 export const routeSchema = z.object({
   id: z.string(),
   userId: z.string(),
@@ -23,8 +27,30 @@ export const routeSchema = z.object({
   hillFactor: z.object({ forward: z.number(), reverse: z.number() }),
   visibility: visibilitySchema,
   createdAt: z.string(),
+  // The server always sends these three. A route that 0.1.0 saved on a device lacks them.
+  /** The IANA zone of the route's start. */
+  timeZone: z.string().optional(),
+  notices: z.array(routeNoticeSchema).optional(),
+  /** When its latest forecast was made. */
+  lastForecastAt: z.string().nullish(),
 });
 export type Route = z.infer<typeof routeSchema>;
+
+/** The different rides in one file. Send the file again with `?track=` to take another. */
+const trackChoiceSchema = z.object({
+  chosen: z.number(),
+  /** A name is empty where the file gives none. */
+  options: z.array(z.object({ track: z.number(), name: z.string(), distanceKm: z.number() })),
+});
+export type TrackChoice = z.infer<typeof trackChoiceSchema>;
+
+/** The answer to an import: the route, and what holds for this call only. */
+export const importedRouteSchema = routeSchema.extend({
+  /** The rider had this route before the call, and no second one was made. */
+  alreadyImported: z.boolean().optional(),
+  choice: trackChoiceSchema.optional(),
+});
+export type ImportedRoute = z.infer<typeof importedRouteSchema>;
 
 export const routePageSchema = z.object({
   routes: z.array(routeSchema),

@@ -1,39 +1,34 @@
-import { facing, layOutRide, round, surveyTrack, type RideLayout, type Track } from '@cwg/advice';
-import type { Course, Direction } from '@cwg/contracts';
+import { CLEANING_VERSION, LAYOUT_VERSION, type Track } from '@cwg/advice';
 import { ApiError } from '../http/api-error';
-import { packPoints } from './stored-points';
+import { measure, type Measured, type MeasureJob } from './measure';
+import { measureOnThread } from './measure-thread';
+import { countPoints, type StoredPoints } from './stored-points';
+import { timeZoneAt } from './time-zone';
+import { nextTurn } from './turns';
 
-const MAX_KM = 1000;
-const MIN_KM = 0.01;
-const MAX_PIECES = 5000;
+/** Both parts only ever rise, so a later server has the higher number. */
+export const GEOMETRY_VERSION = 1000 * CLEANING_VERSION + LAYOUT_VERSION;
 
-export interface RouteGeometry {
-  distanceKm: number;
-  gainM: number | null;
-  layouts: Record<Direction, RideLayout>;
-  course: Course;
-  pieceStarts: number[];
-  points: Buffer;
+/** Fewer points take some milliseconds, and need not wait for the thread or for what is on it. */
+export const THREAD_FROM_POINTS = 25_000;
+
+export interface RouteGeometry extends Measured {
+  timeZone: string;
 }
 
-function problemWith({ size, distanceKm, pieceStarts }: Track): string | null {
-  if (size < 2) return 'Route needs at least 2 points';
-  if (pieceStarts.length > MAX_PIECES) return 'This route is in over 5,000 separate pieces.';
-  if (distanceKm >= MAX_KM) return 'Routes must be under 1,000 km. Split this one into stages.';
-  return distanceKm < MIN_KM ? 'This route has no length: its points are all in one place.' : null;
+async function measured(job: MeasureJob, points: number): Promise<RouteGeometry> {
+  await nextTurn();
+  const result = points < THREAD_FROM_POINTS ? measure(job) : await measureOnThread(job);
+  if ('refusal' in result) throw new ApiError('invalid', result.refusal);
+  await nextTurn();
+  return { ...result, timeZone: timeZoneAt(result.course.pieces[0]![0]!) };
 }
 
-/** Checks a track and does all its geometry, so that no forecast pays per point. */
-export function measureRoute(track: Track): RouteGeometry {
-  const problem = problemWith(track);
-  if (problem) throw new ApiError('invalid', problem);
-  const { course, gainM } = surveyTrack(track);
-  return {
-    distanceKm: round(track.distanceKm, 3),
-    gainM: gainM === null ? null : round(gainM),
-    layouts: { forward: layOutRide(course), reverse: layOutRide(facing(course, 'reverse')) },
-    course,
-    pieceStarts: track.pieceStarts,
-    points: packPoints(track),
-  };
+/** Cleans, checks and lays out a track, which cannot be used again. `asked` picks one of its lines. */
+export function measureRoute(track: Track, asked?: number): Promise<RouteGeometry> {
+  return measured({ track, asked }, track.size);
+}
+
+export function measureStoredRoute(stored: StoredPoints): Promise<RouteGeometry> {
+  return measured(stored, countPoints(stored.points));
 }

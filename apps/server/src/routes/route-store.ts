@@ -1,12 +1,12 @@
-import { directionSchema, instantOf, type Route, type RoutePage } from '@cwg/contracts';
-import type { Selectable, SelectQueryBuilder } from 'kysely';
+import { directionSchema, instantOf } from '@cwg/contracts';
+import type { Selectable } from 'kysely';
 import { v7 as orderedId } from 'uuid';
 import type { Database, Tables } from '../database/schema';
-import { ApiError } from '../http/api-error';
-import { asId, pageOf, type PageQuery } from '../http/input';
-import type { RouteGeometry } from './route-geometry';
+import { ownRoute, routeNotFound } from './own-routes';
+import { GEOMETRY_VERSION, type RouteGeometry } from './route-geometry';
+import { tidyName } from './route-name';
 
-const MAX_NAME_CHARS = 200;
+export { tidyName };
 
 type RouteRow = Selectable<Tables['routes']>;
 
@@ -15,59 +15,27 @@ export type RouteOrigin = Pick<
   'user_id' | 'name' | 'visibility' | 'source' | 'platform' | 'connection_id' | 'external_id'
 > & { athlete_id?: string };
 
-export function routeNotFound(): ApiError {
-  return new ApiError('not_found', 'That route is no longer here.');
-}
+type Figures = Pick<
+  RouteRow,
+  'distance_km' | 'elevation_gain_m' | 'hill_factor_forward' | 'hill_factor_reverse'
+>;
 
-/** One line of text that both databases can store. */
-export function tidyName(name: string): string {
-  const line = name.slice(0, MAX_NAME_CHARS).replace(/[\p{Cc}\p{Cs}]+/gu, ' ');
-  return line.trim() || 'Unnamed route';
-}
-
-export function toRoute(row: RouteRow): Route {
+function figuresOf({ distanceKm, gainM, layouts }: RouteGeometry): Figures {
   return {
-    id: row.id,
-    userId: row.user_id,
-    source: row.source,
-    platform: row.platform,
-    connectionId: row.connection_id,
-    externalId: row.external_id,
-    name: row.name,
-    distanceKm: row.distance_km,
-    elevationGainM: row.elevation_gain_m ?? 0,
-    hasElevation: row.elevation_gain_m !== null,
-    hillFactor: { forward: row.hill_factor_forward, reverse: row.hill_factor_reverse },
-    visibility: row.visibility,
-    createdAt: row.created_at,
+    distance_km: distanceKm,
+    elevation_gain_m: gainM,
+    hill_factor_forward: layouts.forward.hillFactor,
+    hill_factor_reverse: layouts.reverse.hillFactor,
   };
 }
 
-/** Adds a route, or replaces the one with this id. Call it inside a transaction. */
-export async function saveRoute(
-  trx: Database,
-  origin: RouteOrigin,
-  geometry: RouteGeometry,
-  now: number,
-  id: string = orderedId(),
-): Promise<Route> {
-  const values = {
-    ...origin,
-    name: tidyName(origin.name),
-    distance_km: geometry.distanceKm,
-    elevation_gain_m: geometry.gainM,
-    hill_factor_forward: geometry.layouts.forward.hillFactor,
-    hill_factor_reverse: geometry.layouts.reverse.hillFactor,
-    deleted_at: null,
-  };
-  const row = await trx
-    .insertInto('routes')
-    .values({ ...values, id, created_at: instantOf(now) })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
-    .returningAll()
-    .executeTakeFirstOrThrow();
+async function dropGeometry(trx: Database, id: string): Promise<void> {
+  await trx.deleteFrom('route_layouts').where('route_id', '=', id).execute();
+  await trx.deleteFrom('route_tracks').where('route_id', '=', id).execute();
+}
 
-  await dropGeometry(trx, id);
+async function insertGeometry(trx: Database, id: string, geometry: RouteGeometry): Promise<void> {
+  const { points } = geometry;
   const layouts = directionSchema.options.map((direction) => ({
     route_id: id,
     direction,
@@ -80,41 +48,57 @@ export async function saveRoute(
       route_id: id,
       course: JSON.stringify(geometry.course),
       piece_starts: JSON.stringify(geometry.pieceStarts),
-      points: geometry.points,
+      points: Buffer.from(points.buffer, points.byteOffset, points.byteLength),
     })
     .execute();
-  return toRoute(row);
+  await trx
+    .insertInto('route_surveys')
+    .values({
+      route_id: id,
+      version: GEOMETRY_VERSION,
+      time_zone: geometry.timeZone,
+      notices: JSON.stringify(geometry.notices),
+      fingerprint: geometry.fingerprint,
+    })
+    .execute();
 }
 
-async function dropGeometry(trx: Database, id: string): Promise<void> {
-  await trx.deleteFrom('route_layouts').where('route_id', '=', id).execute();
-  await trx.deleteFrom('route_tracks').where('route_id', '=', id).execute();
+/** Call it inside a transaction, as the two below. */
+export async function replaceGeometry(
+  trx: Database,
+  id: string,
+  geometry: RouteGeometry,
+): Promise<void> {
+  await trx.updateTable('routes').set(figuresOf(geometry)).where('id', '=', id).execute();
+  await dropGeometry(trx, id);
+  await insertGeometry(trx, id, geometry);
 }
 
-type RouteQuery = SelectQueryBuilder<Tables, 'routes', object>;
-
-function routesOf(db: Database, userId: string): RouteQuery {
-  return db.selectFrom('routes').where('user_id', '=', userId).where('deleted_at', 'is', null);
+/** Adds a route, or replaces the one with this id. Gives the id. */
+export async function saveRoute(
+  trx: Database,
+  origin: RouteOrigin,
+  geometry: RouteGeometry,
+  now: number,
+  id: string = orderedId(),
+): Promise<string> {
+  const values = {
+    ...origin,
+    ...figuresOf(geometry),
+    name: tidyName(origin.name),
+    deleted_at: null,
+  };
+  await trx
+    .insertInto('routes')
+    .values({ ...values, id, created_at: instantOf(now) })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
+    .execute();
+  await dropGeometry(trx, id);
+  await insertGeometry(trx, id, geometry);
+  return id;
 }
 
-/** The one way to look a route up, so that no call forgets whose it is. */
-export function ownRoute(db: Database, userId: string, id: string): RouteQuery {
-  return routesOf(db, userId).where('id', '=', asId(id));
-}
-
-export async function listRoutes(
-  db: Database,
-  userId: string,
-  { limit, cursor }: PageQuery,
-): Promise<RoutePage> {
-  let query = routesOf(db, userId).selectAll().orderBy('id', 'desc');
-  if (cursor) query = query.where('id', '<', cursor);
-  if (limit) query = query.limit(limit + 1);
-  const { rows, nextCursor } = pageOf(await query.execute(), limit);
-  return { routes: rows.map(toRoute), nextCursor };
-}
-
-/** Leaves a nameless row with no geometry, by which a sync knows the route. Needs a transaction. */
+/** Leaves a nameless row with no geometry, by which a sync knows the route. */
 export async function softDeleteRoute(
   trx: Database,
   id: string,
@@ -133,11 +117,20 @@ export async function deleteRoute(
   db: Database,
   userId: string,
   id: string,
+  forecasts: 'keep' | 'delete',
   now: number,
 ): Promise<void> {
   const { source } = await ownRoute(db, userId, id)
     .select('source')
     .executeTakeFirstOrThrow(routeNotFound);
-  if (source === 'gpx') await db.deleteFrom('routes').where('id', '=', id).execute();
-  else await db.transaction().execute((trx) => softDeleteRoute(trx, id, now, 'rider'));
+  await db.transaction().execute(async (trx) => {
+    if (source === 'gpx') await trx.deleteFrom('routes').where('id', '=', id).execute();
+    else await softDeleteRoute(trx, id, now, 'rider');
+    if (forecasts === 'keep') return;
+    await trx
+      .deleteFrom('forecasts')
+      .where('user_id', '=', userId)
+      .where('route_id', '=', id)
+      .execute();
+  });
 }

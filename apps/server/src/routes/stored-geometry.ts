@@ -1,30 +1,49 @@
 import type { RideLayout } from '@cwg/advice';
 import type { Course, Direction } from '@cwg/contracts';
 import type { Database } from '../database/schema';
-import { ownRoute, routeNotFound } from './route-store';
+import { ownRoute, routeNotFound } from './own-routes';
+import { rebuildRoute } from './rebuild';
+import { GEOMETRY_VERSION } from './route-geometry';
+
+// One query, unless another version of the server measured the route.
+
+interface Named {
+  name: string;
+  timeZone: string;
+}
 
 export async function storedLayout(
   db: Database,
   userId: string,
   routeId: string,
   direction: Direction,
-): Promise<{ name: string; layout: RideLayout }> {
-  const { layout, ...route } = await ownRoute(db, userId, routeId)
-    .innerJoin('route_layouts', 'route_id', 'id')
+): Promise<Named & { layout: RideLayout }> {
+  const { name, layout, version, time_zone } = await ownRoute(db, userId, routeId)
+    .innerJoin('route_layouts', 'route_layouts.route_id', 'id')
+    .leftJoin('route_surveys', 'route_surveys.route_id', 'id')
     .where('direction', '=', direction)
-    .select(['name', 'layout'])
+    .select(['name', 'layout', 'version', 'time_zone'])
     .executeTakeFirstOrThrow(routeNotFound);
-  return { ...route, layout: JSON.parse(layout) as RideLayout };
+  if (version === GEOMETRY_VERSION)
+    return { name, timeZone: time_zone!, layout: JSON.parse(layout) };
+  const rebuilt = await rebuildRoute(db, routeId);
+  if (!rebuilt) return storedLayout(db, userId, routeId, direction);
+  return { name, timeZone: rebuilt.timeZone, layout: rebuilt.layouts[direction] };
 }
 
 export async function storedCourse(
   db: Database,
   userId: string,
   routeId: string,
-): Promise<{ name: string; course: Course }> {
-  const { course, ...route } = await ownRoute(db, userId, routeId)
-    .innerJoin('route_tracks', 'route_id', 'id')
-    .select(['name', 'course'])
+): Promise<Named & { course: Course }> {
+  const { name, course, version, time_zone } = await ownRoute(db, userId, routeId)
+    .innerJoin('route_tracks', 'route_tracks.route_id', 'id')
+    .leftJoin('route_surveys', 'route_surveys.route_id', 'id')
+    .select(['name', 'course', 'version', 'time_zone'])
     .executeTakeFirstOrThrow(routeNotFound);
-  return { ...route, course: JSON.parse(course) as Course };
+  if (version === GEOMETRY_VERSION)
+    return { name, timeZone: time_zone!, course: JSON.parse(course) };
+  const rebuilt = await rebuildRoute(db, routeId);
+  if (!rebuilt) return storedCourse(db, userId, routeId);
+  return { name, timeZone: rebuilt.timeZone, course: rebuilt.course };
 }

@@ -26,3 +26,14 @@ export function northbound(km, count = 100, heightAt = (_km) => 400) {
 }
 
 export const northboundGpx = (km, name = 'Test route') => gpxOf(northbound(km), name);
+
+/** Points `[lat, lon, ele]` as a recording has them, `seconds` apart. */
+export function timedPoints(points, seconds = 36) {
+  return trackPoints(points)
+    .split('\n')
+    .map((point, index) => {
+      const time = new Date(1.8e12 + index * seconds * 1000).toISOString();
+      return point.replace('</trkpt>', `<time>${time}</time></trkpt>`);
+    })
+    .join('\n');
+}

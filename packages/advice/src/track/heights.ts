@@ -1,4 +1,4 @@
-import type { Track } from './track';
+import type { Piece } from './piece';
 
 const STEP_KM = 0.02;
 const HALF_WINDOW_STEPS = 3;
@@ -10,26 +10,23 @@ export interface HeightProfile {
   gainM: number;
 }
 
-/** Heights at even steps along points `first` to `last`, bridging those that have none. */
-function resample(track: Track, first: number, last: number, steps: number): Float64Array | null {
-  const known: number[] = [];
-  for (let index = first; index <= last; index++) {
-    if (!Number.isNaN(track.eleM[index])) known.push(index);
-  }
-  if (known.length === 0) return null;
+/** Heights at even steps along a piece, bridging points that have none. */
+function resample({ eleM, km, size }: Piece, steps: number): Float64Array | null {
+  let after = eleM.findIndex((height) => !Number.isNaN(height));
+  if (after < 0) return null;
 
-  const startKm = track.km[first]!;
-  const stepKm = (track.km[last]! - startKm) / steps;
+  let [before, scanned] = [after, after];
   const heights = new Float64Array(steps + 1);
-  let next = 0;
   for (let step = 0; step <= steps; step++) {
-    const km = startKm + step * stepKm;
-    while (next < known.length - 1 && track.km[known[next]!]! < km) next++;
-    const after = known[next]!;
-    const before = known[Math.max(0, next - 1)]!;
-    const span = track.km[after]! - track.km[before]!;
-    const share = span > 0 ? Math.min(1, (km - track.km[before]!) / span) : 1;
-    heights[step] = track.eleM[before]! + share * (track.eleM[after]! - track.eleM[before]!);
+    const atKm = (step * km[size - 1]!) / steps;
+    while (km[after]! < atKm && ++scanned < size) {
+      if (Number.isNaN(eleM[scanned])) continue;
+      before = after;
+      after = scanned;
+    }
+    const span = km[after]! - km[before]!;
+    const share = span > 0 ? Math.min(1, (atKm - km[before]!) / span) : 1;
+    heights[step] = eleM[before]! + share * (eleM[after]! - eleM[before]!);
   }
   return heights;
 }
@@ -63,15 +60,11 @@ function gainOf(heights: Float64Array): number {
 }
 
 /** Filters one piece's heights over distance, so that the recording rate makes no difference. */
-export function heightProfile(track: Track, first: number, last: number): HeightProfile | null {
-  const startKm = track.km[first]!;
-  const lengthKm = track.km[last]! - startKm;
+export function heightProfile(piece: Piece): HeightProfile | null {
+  const lengthKm = piece.km[piece.size - 1]!;
   const steps = Math.ceil(lengthKm / STEP_KM);
-  const raw = resample(track, first, last, steps);
+  const raw = resample(piece, steps);
   if (!raw) return null;
   const heights = smooth(raw);
-  return {
-    gainM: gainOf(heights),
-    at: (km) => heights[Math.round(((km - startKm) / lengthKm) * steps)]!,
-  };
+  return { gainM: gainOf(heights), at: (km) => heights[Math.round((km / lengthKm) * steps)]! };
 }

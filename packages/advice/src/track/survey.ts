@@ -1,6 +1,7 @@
 import type { Course, CoursePoint } from '@cwg/contracts';
 import { round } from '../round';
 import { heightProfile } from './heights';
+import { lengthKm, piecesOf, type Piece } from './piece';
 import type { Track } from './track';
 
 const TARGET_POINTS = 2000;
@@ -12,35 +13,44 @@ export interface Survey {
   gainM: number | null;
 }
 
-/** The one pass over a track's points. Everything after it works on the thinned course. */
-export function surveyTrack(track: Track): Survey {
-  const spacingKm = Math.max(MIN_SPACING_KM, track.distanceKm / TARGET_POINTS);
-  const pieces: CoursePoint[][] = [];
+/** Thins a ride's points and filters its heights. Everything after it works on the course. */
+export function surveyPieces(pieces: readonly Piece[]): Survey {
+  const spacingKm = Math.max(MIN_SPACING_KM, lengthKm(pieces) / TARGET_POINTS);
+  const course: Course = { pieces: [] };
   let gainM: number | null = null;
+  let endKm = 0;
 
-  track.pieceStarts.forEach((first, pieceIndex) => {
-    const last = (track.pieceStarts[pieceIndex + 1] ?? track.size) - 1;
-    if (round(track.km[last]!, 4) === round(track.km[first]!, 4)) return;
-    const heights = heightProfile(track, first, last);
+  for (const piece of pieces) {
+    const startKm = endKm;
+    endKm += lengthKm([piece]);
+    if (round(endKm, 4) === round(startKm, 4)) continue;
+    const heights = heightProfile(piece);
     if (heights) gainM = (gainM ?? 0) + heights.gainM;
 
-    const piece: CoursePoint[] = [];
+    const road: CoursePoint[] = [];
     let keptKm = -Infinity;
-    for (let index = first; index <= last; index++) {
-      const km = track.km[index]!;
+    for (let index = 0; index < piece.size; index++) {
+      const km = piece.km[index]!;
       // The corner before a long straight is kept, however close it is to the last point.
       const keep =
-        index === last || km - keptKm >= spacingKm || track.km[index + 1]! - km >= spacingKm;
+        index === piece.size - 1 ||
+        km - keptKm >= spacingKm ||
+        piece.km[index + 1]! - km >= spacingKm;
       if (!keep) continue;
       keptKm = km;
-      piece.push({
-        km: round(km, 4),
-        lat: round(track.lat[index]!, 6),
-        lon: round(track.lon[index]!, 6),
+      road.push({
+        km: round(startKm + km, 4),
+        lat: round(piece.lat[index]!, 6),
+        lon: round(piece.lon[index]!, 6),
         eleM: heights && round(heights.at(km), 1),
       });
     }
-    pieces.push(piece);
-  });
-  return { course: { pieces }, gainM };
+    course.pieces.push(road);
+  }
+  return { course, gainM };
+}
+
+/** The survey of a track that is believed as it stands. */
+export function surveyTrack(track: Track): Survey {
+  return surveyPieces(piecesOf(track));
 }

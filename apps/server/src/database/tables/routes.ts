@@ -35,6 +35,18 @@ export interface RouteTables {
     course: string;
     /** JSON: the index of the first point of each unbroken piece. */
     piece_starts: string;
+    /** As recorded, before any cleaning. */
     points: Buffer;
+  };
+  /** Missing for a route that 0.1.0 stored, until it is next used. */
+  route_surveys: {
+    route_id: string;
+    /** Of the code that made the course, the layouts and the route's figures. */
+    version: number;
+    time_zone: string;
+    /** JSON. */
+    notices: string;
+    /** A hash of the recorded places and heights, by which a second import is known. */
+    fingerprint: string;
   };
 }

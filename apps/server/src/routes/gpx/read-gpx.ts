@@ -1,23 +1,16 @@
-import type { Track } from '@cwg/advice';
 import { GPX_TOO_LARGE, MAX_GPX_BYTES } from '@cwg/contracts';
 import { DecodeStream } from 'encoding-sniffer';
 import { pipeline } from 'node:stream/promises';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Parser } from 'saxen';
 import { ApiError } from '../../http/api-error';
-import { GpxContent, invalid } from './gpx-content';
+import { nextTurn } from '../turns';
+import { GpxContent, invalid, type Gpx } from './gpx-content';
 import { openingProblem } from './other-formats';
 
 /** The parser holds an unfinished tag, text or comment in memory and scans it again each chunk. */
 const MAX_CHARS_BETWEEN_TAGS = 2 * 1024 * 1024;
 /** XML allows spaces round an attribute's equals sign, and saxen does not. */
 const SPACED_COORDINATE = /(lat|lon)(?:\s+=\s*|=\s+)(?=["'])/g;
-
-export interface Gpx {
-  track: Track;
-  /** Empty when the file has none. */
-  name: string;
-}
 
 async function* withinLimit(bytes: AsyncIterable<Uint8Array>): AsyncIterable<Uint8Array> {
   let size = 0;
@@ -75,13 +68,13 @@ async function parse(chunks: AsyncIterable<string>): Promise<Gpx> {
   // A refused file is still read to its end: a phone that is cut off in mid-upload sees no answer.
   let refusal: unknown;
   for await (const chunk of chunks) {
+    // A fast upload arrives megabytes at a time; other requests get their turn in between.
+    await nextTurn();
     try {
       if (!refusal) feed(chunk);
     } catch (error) {
       refusal = error;
     }
-    // A fast upload arrives megabytes at a time; other requests get their turn in between.
-    await nextTurn();
   }
   if (refusal) throw refusal;
   if (!started) throw invalid('This file is empty. Download or export it again.');
