@@ -232,3 +232,15 @@ test('an intervals.icu route has no heights when its latest ride has no file', a
     { hasElevation: false, distanceKm: expect.closeTo(3, 1) },
   ]);
 });
+
+test("the times of a Komoot tour's points leave a train ride out of its length", async () => {
+  const world = await platformWorld();
+  // 10 km at 20 km/h, then 30 km in one step of 18 seconds, then 10 km more.
+  const items = Array.from({ length: 202 }, (_, at) => {
+    const km = at / 10 + (at > 100 ? 29.9 : 0);
+    return { lat: 47 + km / 111.2, lng: 8, alt: 400, t: at * 18_000 };
+  });
+  world.answer(CALLS.geometry, () => Response.json({ items }));
+  const rider = await world.connected('komoot', { routes: routes(1) });
+  expect(await routesOf(rider)).toMatchObject([{ distanceKm: expect.closeTo(20, 0) }]);
+});

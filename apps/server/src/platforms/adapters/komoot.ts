@@ -43,9 +43,14 @@ function tours<Item>(type: 'tour_planned' | 'tour_recorded', item: Reader<Item>)
   };
 }
 
+// `t` is in milliseconds from the start.
 const coordinates = z
-  .object({ items: z.array(z.object({ lat: latitude, lng: longitude, alt: height })) })
-  .transform(({ items }) => toTrack(items.map(({ lat, lng, alt }) => [lat, lng, alt])));
+  .object({
+    items: z.array(
+      z.object({ lat: latitude, lng: longitude, alt: height, t: z.number().finite().catch(NaN) }),
+    ),
+  })
+  .transform(({ items }) => toTrack(items.map(({ lat, lng, alt, t }) => [lat, lng, alt, t])));
 
 const route = z
   .object({ id, name, status, changed_at: z.string() })

@@ -19,7 +19,7 @@ export const longitude = z.number().min(-180).max(180);
 /** Devices write values such as −32768 for "no height". */
 export const height = z.number().min(-1000).max(9000).catch(NaN);
 
-export function toTrack(points: [lat: number, lon: number, eleM: number][]): Track {
+export function toTrack(points: [lat: number, lon: number, eleM: number, time?: number][]): Track {
   const track = new Track();
   for (const point of points) track.add(...point);
   return track;
