@@ -107,7 +107,7 @@ function askedAt(reading, shellsForBase) {
   const { effectiveC: e, withoutEffortC: f, tempC, precipProbPct, precipMmH, motion } = reading;
   const pedalling = motion.ground !== 'descent' && motion.ground !== 'setting-off';
   const rules = [
-    [e < 5, 'jacket', 'rain-jacket'],
+    [e < 5 && motion.ground !== 'setting-off', 'jacket', 'rain-jacket'],
     [e < 12, 'vest', 'jacket', 'rain-jacket'],
     [e < 16, 'arm-warmers', 'long-sleeve-jersey'],
     [e < 8 || f < 5, 'full-gloves'],
@@ -210,6 +210,7 @@ export const PLAN_RULES = {
         high >= 20 &&
         SHELLS.some(owns) &&
         taken.includes('base-layer') &&
+        !(legs.length > 1 && advice.item('base-layer').cause.kind === 'wet-cold') &&
         'base layer',
       taken.includes('knee-warmers') && taken.includes('leg-warmers') && 'both warmers',
       owns('vest') &&

@@ -50,6 +50,63 @@ describe('a planned stop', () => {
     ]);
   });
 
+  test('is not worth carrying a jacket or leg cover for', () => {
+    const cafe = { effort: 'hard', pauses: [{ km: 22, minutes: 30 }] };
+    expect(rideAdvice({ ...cafe, tempC: 14 }).pocketed).toEqual(['arm-warmers', 'vest']);
+    expect(rideAdvice({ ...cafe, tempC: 8 }).changes).toEqual([]);
+  });
+
+  test('sets off in a jacket that has come along anyway', () => {
+    const advice = rideAdvice({
+      km: 100,
+      effort: 'hard',
+      tempC: (_, km) => (km < 12 ? 2 : km < 52 ? 8.5 : 16),
+      pauses: [{ km: 22, minutes: 30 }],
+    });
+    expect(advice.changes.find(({ item }) => item === 'jacket').km).toBeGreaterThan(22);
+  });
+
+  test('leaves a wet road if it rains meanwhile', () => {
+    const lunch = (precipMmH) =>
+      rideAdvice({
+        tempC: 11,
+        pauses: [{ km: 25, minutes: 120 }],
+        precipMmH,
+        precipProbPct: (hours) => (hours === 2 ? 100 : 0),
+      });
+    expect(lunch(0.5).item('overshoes').cause.kind).toBe('wet-road');
+    expect(lunch(0.5).changesOf('overshoes')).toEqual(['on 12:00']);
+    expect(lunch(0.49).all).not.toContain('overshoes');
+  });
+
+  test('leaves ice if it freezes meanwhile, and only from then on', () => {
+    const advice = rideAdvice({
+      tempC: (hours) => (hours === 4 ? -1 : 4),
+      precipProbPct: (hours) => (hours === 2 ? 100 : 0),
+      precipMmH: 1,
+      pauses: [{ km: 25, minutes: 300 }],
+    });
+    expect(advice.caution('ice').message).toMatch(/^Black ice is likely from 15:00,/);
+  });
+
+  test('is no time in the dark', () => {
+    const lights = rideAdvice({ start: at('18:45'), pauses: [{ km: 25, minutes: 600 }] }).item(
+      'lights',
+    );
+    expect([lights.cause.kind, lights.note]).toEqual(['dark', undefined]);
+  });
+
+  test('is where a rain jacket changes, if the rain is within 15 minutes of it', () => {
+    const changes = (...stopsKm) =>
+      rideAdvice({
+        precipProbPct: (_, km) => (Math.abs(km - 25) < 1 ? 80 : 0),
+        precipMmH: 1,
+        pauses: stopsKm.map((km) => ({ km, minutes: 5 })),
+      }).changes.map(({ action, km }) => `${action} ${km}`);
+    expect(changes(13.75, 36.25)).toEqual(['on 13.75', 'off 36.25']);
+    expect(changes(13.7, 36.3)).toEqual(['on 20', 'off 30']);
+  });
+
   test('is somewhere to take off what cannot change by the road', () => {
     const ownedItems = GARMENTS.filter((item) => item !== 'leg-warmers');
     const advice = rideAdvice({
@@ -115,6 +172,19 @@ describe('the ride home', () => {
     expect(evening(20).changesOf('tights')).toEqual(['off 17:00']);
   });
 
+  test('does not cost a cold soaking its base layer by being warm', () => {
+    const morning = (precipProbPct) =>
+      rideAdvice({
+        km: 25,
+        backAt: at('17:00'),
+        tempC: through([1, 8], [7, 22]),
+        precipProbPct: (hours) => (hours < 3 ? precipProbPct : 0),
+        precipMmH: 3,
+      });
+    expect(morning(90).changesOf('base-layer')).toEqual(['off 17:00']);
+    expect(morning(0).covered).toContain('base-layer');
+  });
+
   test('takes longer uphill, at the pace that the rider chose', () => {
     const course = courseOf(northbound(10, through([0, 700], [10, 400])));
     const [out, home] = rideAdvice({ course, durationMin: 20, backAt: at('17:00') }).ride.legs;
@@ -158,6 +228,11 @@ describe('a better start', () => {
     expect(
       rideAdvice({ ...windy, precipProbPct: (hours) => (hours >= 2 ? 100 : 0) }).better(),
     ).toBeUndefined();
+  });
+
+  test('is never a time at which the advice is not to ride', () => {
+    const blowing = (windKmh) => rideAdvice({ ...rainBetween(-9, 1), windKmh }).better();
+    expect([blowing(59), blowing(60)]).toEqual(['10:45 rain', undefined]);
   });
 
   test('arrives before the ride home leaves', () => {

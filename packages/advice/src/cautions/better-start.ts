@@ -21,28 +21,33 @@ export interface OtherStart {
 export interface Drawbacks {
   /** The most dangerous first. */
   avoidable: Avoided[];
-  /** What is not worth moving a ride for, but must not be brought on by moving it. */
-  others: string[];
+  againstRiding: boolean;
+  /** Light rain is not worth moving a ride for, but must not be brought on by moving it. */
+  rains: boolean;
   darkMin: number;
 }
 
 export function drawbacksOf(leg: LegReadings, effort: Effort): Drawbacks {
   const hazards = weatherHazards(leg, effort);
   const avoidable = hazards.map(({ kind }) => kind as Avoided);
-  const others: string[] = hazards.filter(advisesAgainstRiding).map(({ kind }) => `severe ${kind}`);
   if (needsRainJacket(leg)) avoidable.push('rain-gear');
-  if (leg.readings.some(isLikely) || leg.samples.some(isLikely)) others.push('rain');
-  return { avoidable, others, darkMin: darkMinutes(leg.dark) };
+  return {
+    avoidable,
+    againstRiding: hazards.some(advisesAgainstRiding),
+    rains: leg.readings.some(isLikely) || leg.samples.some(isLikely),
+    darkMin: darkMinutes(leg.dark, leg.leg),
+  };
 }
 
 function gainOf(planned: Drawbacks, other: Drawbacks): Avoided | undefined {
   const bringsOn =
     other.darkMin > planned.darkMin ||
     other.avoidable.some((one) => !planned.avoidable.includes(one)) ||
-    other.others.some((one) => !planned.others.includes(one));
-  if (bringsOn) return undefined;
+    (other.rains && !planned.rains);
+  // An offer reads as leave to ride, so it never points at a gale or at black ice.
+  if (bringsOn || other.againstRiding) return undefined;
   const avoided = planned.avoidable.filter((one) => !other.avoidable.includes(one));
-  const staysDry = avoided.includes('rain-gear') && !other.others.includes('rain');
+  const staysDry = avoided.includes('rain-gear') && !other.rains;
   return staysDry ? 'rain' : avoided[0];
 }
 

@@ -40,15 +40,16 @@ const snow: Rule = ({ readings }) => {
   return first && { kind: 'snow', at: instantOf(first.time) };
 };
 
-const ice: Rule = ({ readings, before }) => {
+const ice: Rule = ({ readings, waiting }) => {
   let [frostAt, rainAt] = [-Infinity, -Infinity];
   const remember = (moment: Moment): void => {
     if (moment.tempC <= ICE.frostUpToC) frostAt = moment.time;
     if (likelyMmH(moment) > 0) rainAt = moment.time;
   };
-  before.forEach(remember);
+  let waited = 0;
   let [first, last, wet, frost] = [-1, -1, false, false];
   readings.forEach((reading, index) => {
+    while ((waiting[waited]?.time ?? Infinity) < reading.time) remember(waiting[waited++]!);
     remember(reading);
     const afterFrost = reading.time - frostAt <= ICE.frostHours * HOUR_MS;
     if (reading.tempC > (afterFrost ? ICE.afterFrostUpToC : ICE.upToC)) return;

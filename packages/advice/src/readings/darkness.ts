@@ -46,6 +46,13 @@ export function darkSpells({ clock, layout, startAt, finishAt }: Leg): DarkSpell
   );
 }
 
-export function darkMinutes(spells: readonly DarkSpell[]): number {
-  return spells.reduce((sum, { from, until }) => sum + until - from, 0) / MINUTE_MS;
+/** Only the riding counts, and not a stop in the middle of a spell. */
+export function darkMinutes(spells: readonly DarkSpell[], { clock }: Leg): number {
+  let totalMs = 0;
+  for (const { from, until } of spells) {
+    for (const { fromTime, toTime } of clock) {
+      totalMs += Math.max(0, Math.min(until, toTime) - Math.max(from, fromTime));
+    }
+  }
+  return totalMs / MINUTE_MS;
 }

@@ -21,7 +21,7 @@ function ice({ from, until, wet, frost }: Of<'ice'>, figures: Figures): string {
     ? ending || ' all the way'
     : ` from ${figures.time(from)}${ending}`;
   if (wet && frost) {
-    return `Black ice is likely${spell}, as the roads are wet and have frozen. Do not ride, or keep to gritted roads.`;
+    return `Black ice is likely${spell}, with a frost on top of rain or snow. Do not ride, or keep to gritted roads.`;
   }
   if (wet) return `Ice is likely on wet roads${spell}. Think twice, and keep to gritted roads.`;
   return `Ice is possible${spell}. Take care in shade and on bridges.`;

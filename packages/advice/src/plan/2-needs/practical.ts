@@ -3,6 +3,7 @@ import { limitOf } from '../../garments/thresholds';
 import { isShell, TRAITS } from '../../garments/traits';
 import { coldest, warmest } from '../../readings/extremes';
 import { pedalling } from '../../readings/leg-readings';
+import type { Reading } from '../../readings/reading';
 import type { CoreList } from '../1-core-list/core-list';
 import { ever, unless, whenAny, type Day, type When } from '../day';
 import { isFromPocket, type Need } from './need';
@@ -18,9 +19,13 @@ export type Swaps = Partial<Record<Garment, Garment>>;
 /** What comes out of a pocket in place of what cannot be changed by the road. */
 const FROM_A_POCKET: Swaps = { tights: 'leg-warmers', 'long-sleeve-jersey': 'arm-warmers' };
 
+function workingReadings({ legs }: Day, leg: number): Reading[] {
+  return [...pedalling(legs[leg]!), ...(leg === 0 ? legs[0]!.samples : [])];
+}
+
 /** Which awkward garments give way to ones that can come off, on a day that needs them in part. */
 export function practicalSwaps(day: Day, core: CoreList, owned: ReadonlySet<Garment>): Swaps {
-  const readings = [...day.legs.flatMap(pedalling), ...day.legs[0]!.samples];
+  const readings = day.legs.flatMap((_, leg) => workingReadings(day, leg));
   const lowC = coldest(readings).effectiveC;
   const varies = day.legs.length > 1 || !isSteady(day.legs[0]!);
   const highC = varies ? warmest(readings).effectiveC : -Infinity;
@@ -40,12 +45,23 @@ export function practicalSwaps(day: Day, core: CoreList, owned: ReadonlySet<Garm
   };
 }
 
-function swapped(need: Need, swaps: Swaps): Need[] {
+function swapped(day: Day, need: Need, swaps: Swaps): Need[] {
   const swap = (isFromPocket(need) && FROM_A_POCKET[need.garment]) || swaps[need.garment];
   if (!swap) return isFromPocket(need) && !TRAITS[need.garment].pocket ? [] : [need];
-  // In the wet, the shell that does the base layer's job is the rain jacket.
-  if (need.cause.kind === 'wet-cold') return [];
+  if (need.cause.kind === 'wet-cold') {
+    // The rain jacket does the base layer's job only where the soaked leg itself gets warm.
+    const { effectiveC } = warmest(workingReadings(day, need.leg));
+    return effectiveC >= NO_BASE_LAYER.reachingC ? [] : [need];
+  }
   return [{ ...need, garment: swap, part: TRAITS[swap].part }];
+}
+
+/** Nobody carries a jacket all day for the ten minutes after a café. */
+function withLightRestarts(needs: readonly Need[]): readonly Need[] {
+  if (needs.some(({ garment, role }) => garment === 'jacket' && role !== 'restart')) return needs;
+  return needs.map((need) =>
+    need.garment === 'jacket' ? { ...need, garment: 'vest', warmth: TRAITS.vest.warmth } : need,
+  );
 }
 
 /** Where the warmer of two garments comes along anyway, it may as well do the lighter one's job. */
@@ -81,7 +97,7 @@ export function madePractical(
   core: CoreList,
   owned: ReadonlySet<Garment>,
 ): Need[] {
-  const removable = needs.flatMap((need) => swapped(need, swaps));
+  const removable = withLightRestarts(needs).flatMap((need) => swapped(day, need, swaps));
   const duties = doubleDuties(day, removable, core, owned);
   return removable.map((need) => {
     const garment = duties[need.garment];

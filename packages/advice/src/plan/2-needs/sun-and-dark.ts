@@ -25,7 +25,7 @@ function lights({ dark, readings, leg }: LegReadings): Accessory[] {
   if (dark[0]) {
     const until = dark[0].until < leg.finishAt ? instantOf(dark[0].until) : null;
     const cause = { kind: 'dark', from: instantOf(dark[0].from), until } as const;
-    const isLong = darkMinutes(dark) > REFLECTIVE_AFTER_MIN;
+    const isLong = darkMinutes(dark, leg) > REFLECTIVE_AFTER_MIN;
     return [{ garment: 'lights', cause, remark: isLong ? { kind: 'reflective' } : undefined }];
   }
   const mist = readings.find(

@@ -11,6 +11,7 @@ import { needFor, type Need, type Role } from './need';
 /** The last minutes of a ride ask for nothing new, and neither end has a stop. */
 export const QUIET_ENDS_MIN = 15;
 const LONG_DESCENT_KM = 5;
+/** A short drop, or a cold restart, is over before the legs or the head notice. */
 const CHILLED_AT_ONCE: readonly Part[] = ['trunk', 'base', 'arms', 'hands'];
 
 /** On a steady leg the rider dresses once, at the door. */
@@ -52,7 +53,7 @@ function layersFor(
   });
 }
 
-/** A short drop is over before the legs or the head notice. */
+/** Those of the descents that are long enough to chill this part of the body. */
 export function whereItChills(day: Day, part: Part, descents: When): When {
   if (CHILLED_AT_ONCE.includes(part)) return descents;
   return descents.map((holds, index) => holds && descentKm(day, index) >= LONG_DESCENT_KM);
@@ -99,7 +100,7 @@ export function warmthNeeds(day: Day, leg: number): Need[] {
   return [
     ...foundations,
     ...layers,
-    ...fromPocket('restart', 'setting-off'),
+    ...fromPocket('restart', 'setting-off').filter(({ part }) => CHILLED_AT_ONCE.includes(part)),
     ...fromPocket('descent', 'descent').map((need) => ({
       ...need,
       when: whereItChills(day, need.part, need.when),

@@ -37,13 +37,16 @@ function rainChill(day: Day, leg: number): Need[] {
 }
 
 function wetRoad(day: Day, leg: number): Need[] {
-  const { readings, justBefore } = day.legs[leg]!;
-  const { tempC } = readings[0]!;
-  const fallenMm = justBefore.reduce((sum, hour) => sum + likelyMmH(hour), 0);
-  if (round(fallenMm, 2) < WET_COLD.roadMm || tempC >= WET_COLD.roadBelowC) return [];
-  const when = whenOn(day, leg, ({ first }) => first.tempC < WET_COLD.roadBelowC);
-  const cause = { kind: 'wet-road', tempC, belowC: WET_COLD.roadBelowC } as const;
-  return [needFor('overshoes', { role: 'layer', leg, when, cause })];
+  const { readings, departures } = day.legs[leg]!;
+  const belowC = WET_COLD.roadBelowC;
+  return departures.flatMap(({ time, lastHours }) => {
+    const fallenMm = lastHours.reduce((sum, hour) => sum + likelyMmH(hour), 0);
+    const { tempC } = readings.find((reading) => reading.time === time)!;
+    if (round(fallenMm, 2) < WET_COLD.roadMm || tempC >= belowC) return [];
+    const when = whenOn(day, leg, ({ first }) => first.time >= time && first.tempC < belowC);
+    const cause = { kind: 'wet-road', tempC, belowC } as const;
+    return needFor('overshoes', { role: 'layer', leg, when, cause });
+  });
 }
 
 /** What water asks for besides a shell, since wet hands and feet chill in mild air. */

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@cwg/contracts';
 import { TRAITS } from '../../garments/traits';
 import { highest, lowest } from '../../readings/extremes';
 import { changesAtStops, type Need } from '../2-needs/need';
@@ -61,9 +62,28 @@ function descentsInForce(day: Day, needs: readonly Need[], layers: readonly Need
   });
 }
 
+/** A rain shell that would change within a few minutes of a stop is on from, or up to, that stop. */
+function drawnToStops({ stretches }: Day, when: When, stops: When): When {
+  const result = [...when];
+  const isNear = (from: number, to: number): boolean =>
+    stretches[from - 1]?.leg === stretches[to]?.leg &&
+    stretches[to - 1]!.last.time - stretches[from]!.first.time <= QUIET_ENDS_MIN * MINUTE_MS;
+  stops.forEach((isStop, stop) => {
+    if (!isStop || stop === 0) return;
+    const [off, on] = [when.lastIndexOf(true, stop - 1) + 1, when.indexOf(true, stop)];
+    if (off > 0 && isNear(off, stop)) result.fill(true, off, stop);
+    if (on > stop && isNear(stop, on)) result.fill(true, stop, on);
+  });
+  return result;
+}
+
 /** The needs that something has to be worn or carried for, given where the rider stops. */
 export function needsInForce(day: Day, needs: readonly Need[], stops: When): Need[] {
   const layers = layersInForce(needs, stops).filter(({ when }) => ever(when));
-  const shells = needs.filter(({ role }) => role === 'shower' || role === 'spare');
+  const shells = needs
+    .filter(({ role }) => role === 'shower' || role === 'spare')
+    .map((need) =>
+      need.role === 'shower' ? { ...need, when: drawnToStops(day, need.when, stops) } : need,
+    );
   return [...layers, ...descentsInForce(day, needs, layers), ...shells];
 }
