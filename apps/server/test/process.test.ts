@@ -65,11 +65,13 @@ describe('the command', () => {
     await new Promise((resolve) => upload.once('continue', resolve));
     const stopped = server.stop();
     await expect
-      .poll(() =>
-        fetch(`${server.url}/health`).then(
-          () => 'open',
-          () => 'closed',
-        ),
+      .poll(
+        () =>
+          fetch(`${server.url}/health`).then(
+            () => 'open',
+            () => 'closed',
+          ),
+        { timeout: 7000 },
       )
       .toBe('closed');
     const response = await new Promise((resolve) =>

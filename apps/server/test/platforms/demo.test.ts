@@ -2,6 +2,7 @@ import { connectionsSchema } from '@cwg/contracts';
 import { expect, test } from 'vitest';
 import { testServer } from '../support/test-server';
 import { authorize, connect, submitApproval } from './browser';
+import { routesOf, until } from './harness';
 
 const athleteOn = (page) => page.match(/name="athlete"\s+value="(\d+)"/)[1];
 
@@ -11,9 +12,7 @@ test('the demo goes from Connect to a forecast on a route of each platform', asy
   for (const { platform, configured } of (await server.get('/platforms')).body.platforms) {
     expect(configured).toBe(true);
     connectionsSchema.parse((await connect(rider, platform)).body);
-    await expect
-      .poll(async () => (await rider.get('/routes')).body.routes[0].platform)
-      .toBe(platform);
+    await until(async () => (await routesOf(rider))[0]?.platform).toBe(platform);
     const [{ id: routeId, hasElevation }] = (await rider.get('/routes')).body.routes;
     const ride = { routeId, startAt: server.now(), effort: 'easy', direction: 'forward' };
     expect(hasElevation).toBe(true);
