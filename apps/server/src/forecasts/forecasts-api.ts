@@ -10,6 +10,7 @@ import { etag } from 'hono/etag';
 import { z } from 'zod';
 import { signedIn, type SignedIn } from '../accounts/sessions';
 import { ApiError } from '../http/api-error';
+import { hasHungUp } from '../http/hung-up';
 import { checked, jsonBody, pageQuerySchema } from '../http/input';
 import { JSON_TEXT } from '../http/json-text';
 import { quotaExceeded, quotaOf } from '../quota/quota';
@@ -54,7 +55,7 @@ export function forecastsApi(services: Services): Hono<Call> {
 
       const forecast = await makeForecast(services, rider, ride, request);
       // A rider who gave up waiting pays nothing.
-      if (c.env.outgoing.destroyed) throw new ApiError('invalid', 'The call was cut off.');
+      if (await hasHungUp(c.env.incoming)) throw new ApiError('invalid', 'The call was cut off.');
       return c.body(await saveForecast(db, rider, forecast, attempt, now()), 201, JSON_TEXT);
     })
     .get('/', async (c) => {
