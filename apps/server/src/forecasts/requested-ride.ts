@@ -15,12 +15,7 @@ import moment from 'moment-timezone';
 import type { Rider } from '../accounts/sessions';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';
-import { storedCourse, storedLayout } from '../routes/stored-geometry';
-
-interface NamedRoute {
-  name: string;
-  timeZone?: string;
-}
+import { storedCourse, storedLayout, type NamedRoute } from '../routes/stored-geometry';
 
 export interface RequestedRide {
   route: NamedRoute;

@@ -6,8 +6,6 @@ import { ownRoute, routeNotFound } from './own-routes';
 import { GEOMETRY_VERSION, type RouteGeometry } from './route-geometry';
 import { tidyName } from './route-name';
 
-export { tidyName };
-
 type RouteRow = Selectable<Tables['routes']>;
 
 export type RouteOrigin = Pick<

@@ -7,7 +7,7 @@ import { GEOMETRY_VERSION } from './route-geometry';
 
 // One query, unless another version of the server measured the route.
 
-interface Named {
+export interface NamedRoute {
   name: string;
   timeZone: string;
 }
@@ -17,7 +17,7 @@ export async function storedLayout(
   userId: string,
   routeId: string,
   direction: Direction,
-): Promise<Named & { layout: RideLayout }> {
+): Promise<NamedRoute & { layout: RideLayout }> {
   const { name, layout, version, time_zone } = await ownRoute(db, userId, routeId)
     .innerJoin('route_layouts', 'route_layouts.route_id', 'id')
     .leftJoin('route_surveys', 'route_surveys.route_id', 'id')
@@ -35,7 +35,7 @@ export async function storedCourse(
   db: Database,
   userId: string,
   routeId: string,
-): Promise<Named & { course: Course }> {
+): Promise<NamedRoute & { course: Course }> {
   const { name, course, version, time_zone } = await ownRoute(db, userId, routeId)
     .innerJoin('route_tracks', 'route_tracks.route_id', 'id')
     .leftJoin('route_surveys', 'route_surveys.route_id', 'id')

@@ -1,6 +1,7 @@
 import type { Database, Tables } from '../../database/schema';
 import type { RouteGeometry } from '../../routes/route-geometry';
-import { saveRoute, softDeleteRoute, tidyName } from '../../routes/route-store';
+import { tidyName } from '../../routes/route-name';
+import { saveRoute, softDeleteRoute } from '../../routes/route-store';
 import type { ListedRoute } from '../adapters/adapter';
 import type { ConnectionRow } from '../connections';
 
