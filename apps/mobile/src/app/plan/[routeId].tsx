@@ -3,6 +3,10 @@ import type { ReactNode } from 'react';
 import { PlanScreen } from '@/features/forecast/presentation/plan/plan-screen';
 
 export default function PlanRoute(): ReactNode {
-  const { routeId } = useLocalSearchParams<{ routeId: string }>();
-  return <PlanScreen routeId={routeId} />;
+  const { routeId, from, at } = useLocalSearchParams<{
+    routeId: string;
+    from?: string;
+    at?: string;
+  }>();
+  return <PlanScreen routeId={routeId} from={from} at={at} />;
 }

@@ -11,6 +11,7 @@ const ICONS = {
   forward: 'm12 7 9 9-9 9',
   back: 'm20 7-9 9 9 9',
   check: 'm7 17 6 6L25 9',
+  close: 'M9 9l14 14M23 9 9 23',
   minus: 'M7 16h18',
   plus: 'M7 16h18M16 7v18',
   caution: 'M16 4 3 27h26ZM16 13v7M16 23.5v.1',

@@ -1,5 +1,6 @@
 export { Action, TapRow } from './actions';
 export { Choice } from './choice';
+export { ConfirmedAction } from './confirmed-action';
 export { ThemedText, Hint } from './themed-text';
 export { Field, FieldError } from './field';
 export { GarmentGlyph } from './garment-glyph';
@@ -29,4 +30,4 @@ export { useLoaded } from './use-loaded';
 export { useNow } from './use-now';
 export { useReducedMotion } from './use-reduced-motion';
 export { useSpoken } from './use-spoken';
-export { useTask } from './use-task';
+export { useTask, type Task } from './use-task';

@@ -94,6 +94,7 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
         data={items}
         renderItem={({ item, index }) => renderItem(item, index)}
         windowSize={5}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, styles.list]}
         refreshControl={<RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />}
         ListHeaderComponent={

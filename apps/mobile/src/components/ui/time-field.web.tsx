@@ -15,7 +15,9 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactNode
       type="time"
       aria-label={label}
       // Uncontrolled, since a half-typed time has no value to hold.
-      defaultValue={value}
+      ref={(input) => {
+        if (input && input.value !== value) input.value = value;
+      }}
       onChange={({ target }) => onChange(target.value)}
       style={style}
     />

@@ -37,13 +37,15 @@ export function CheckRow({
   on,
   onChange,
   lead,
-}: ToggleProps & { lead: ReactNode }): ReactNode {
+  tag,
+}: ToggleProps & { lead: ReactNode; tag?: ReactNode }): ReactNode {
   const { action, edge, onAction } = useColors();
   const box = on ? { backgroundColor: action, borderColor: action } : { borderColor: edge };
   return (
     <TapRow role="checkbox" aria-checked={on} onPress={() => onChange(!on)}>
       {lead}
       <ThemedText style={fill}>{label}</ThemedText>
+      {tag}
       <View style={[styles.box, box]}>
         {on && <Icon name="check" size={18} color={onAction} />}
       </View>

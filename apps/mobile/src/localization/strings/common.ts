@@ -13,6 +13,7 @@ export const commonStrings = {
       [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' '),
     range: (from: string, to: string): string => `${from} to ${to}`,
     dayAndTime: (day: string, time: string): string => `${day}, ${time}`,
+    zone: (city: string): string => `${city} time`,
     lostTitle: 'Nothing here',
     lost: 'This link leads nowhere in the app.',
     goHome: 'Go to Home',

@@ -5,6 +5,9 @@ export const ridesStrings = {
       `${remaining} of ${limit} forecasts left this week`,
     unlimited: { trial: 'Pro trial: unlimited forecasts', pro: 'Pro: unlimited forecasts' },
     routes: 'Routes',
+    search: 'Search routes',
+    clearSearch: 'Clear the search',
+    noMatch: 'No route has that in its name.',
     empty: 'Connect a platform or import a GPX file',
     syncing: 'Your routes are on their way',
     noneSynced: 'No routes have synced yet',
@@ -25,12 +28,23 @@ export const ridesStrings = {
     detail:
       'Export it from your route planner or bike computer. A planned route or a recorded ride will do, under 1,000 km and up to 100 MB.',
     choose: 'Choose a GPX file',
+    already: 'You already have this route, so it was not added twice.',
+    whichRide: 'Which ride?',
+    severalRides: (rides: number): string =>
+      `This file holds ${rides} rides from one start. We took the first. Tap it to go on, or pick another in its place.`,
+    unnamed: (track: number): string => `Track ${track}`,
+    taken: 'Imported',
     late: (route: string): string => `${route} is on Home.`,
   },
   deleteRoute: {
     action: 'Delete route',
     question: 'Delete this route?',
-    detail: 'Its past forecasts stay in History.',
+    importAgain: 'You can import its file again later.',
+    staysAway: (platform: string): string =>
+      `It stays on ${platform}, but syncing will not bring it back here.`,
+    hasForecasts: 'Its forecasts in History hold its name and its line on the map.',
+    routeOnly: 'Delete only the route',
+    withForecasts: 'Delete its forecasts too',
     done: 'Route deleted',
   },
   history: {

@@ -1,11 +1,9 @@
-import { forecastSchema, START_GRACE_MS, type Forecast } from '@cwg/contracts';
+import { forecastSchema, type Forecast } from '@cwg/contracts';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { listShelf } from '@/infrastructure/cache';
 import { riderStore } from '@/infrastructure/rider-store';
 import { ServerCopy } from '@/infrastructure/server-copy';
-import { fetchForecastIndex, fetchForecasts, fetchNextRide } from '../data/forecasts-api';
-
-export { fetchForecast as loadForecast } from '../data/forecasts-api';
+import { fetchForecastIndex, fetchForecasts } from '../data/forecasts-api';
 
 const PAGE_SIZE = 20;
 const MAX_SAVED = 100;
@@ -14,13 +12,6 @@ const MAX_SAVED_CHARS = 3_600_000;
 
 /** How many of the newest forecasts the app holds, and how many the server has. */
 const useExtent = riderStore({ wanted: MAX_SAVED, total: 0 });
-
-/** The latest forecast for the ride that starts soonest. */
-function nextRideOf(forecasts: readonly Forecast[] | null, now: number): Forecast | undefined {
-  return forecasts
-    ?.filter(({ startAt }) => Date.parse(startAt) >= now - START_GRACE_MS)
-    .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt))[0];
-}
 
 /** The server's index says which forecasts exist and how they changed. Only missing ones are fetched. */
 async function loadForecasts(show: (soFar: Forecast[]) => void): Promise<Forecast[]> {
@@ -34,8 +25,6 @@ async function loadForecasts(show: (soFar: Forecast[]) => void): Promise<Forecas
     });
 
   const wanted = index.slice(0, useExtent.getState().wanted);
-  const next = wanted.length < index.length && (await fetchNextRide());
-  if (next && !held.has(next.id)) held.set(next.id, next);
   for (const [at, { id }] of wanted.entries()) {
     if (held.has(id)) continue;
     const missing = wanted.slice(at, at + PAGE_SIZE).filter((entry) => !held.has(entry.id));
@@ -49,16 +38,10 @@ async function loadForecasts(show: (soFar: Forecast[]) => void): Promise<Forecas
 
 const shelf = listShelf<Forecast>('forecast:', forecastSchema, ({ id }) => id, MAX_SAVED_CHARS);
 
-/** The next ride comes first, so that it is the last to lose its place. */
-function save(forecasts: Forecast[]): void {
-  const next = nextRideOf(forecasts, Date.now());
-  shelf.write([...new Set([...(next ? [next] : []), ...forecasts.slice(0, MAX_SAVED)])]);
-}
-
 /** Newest first. */
 export const forecastList: ServerCopy<Forecast[]> = new ServerCopy({
   name: 'forecasts',
-  shelf: { ...shelf, write: save },
+  shelf: { ...shelf, write: (forecasts) => shelf.write(forecasts.slice(0, MAX_SAVED)) },
   load: loadForecasts,
 });
 
@@ -74,8 +57,4 @@ export async function loadOlderForecasts(): Promise<void> {
 
 export function useLastForecast(routeId: string): Forecast | undefined {
   return forecastList.use((forecasts) => forecasts?.find((one) => one.routeId === routeId));
-}
-
-export function useNextRide(now: number): Forecast | undefined {
-  return forecastList.use((forecasts) => nextRideOf(forecasts, now));
 }

@@ -1,12 +1,15 @@
 import { MINUTE_MS, type Forecast, type ForecastRequest } from '@cwg/contracts';
 import { randomUUID } from 'expo-crypto';
 import { preferencesSaved } from '@/features/preferences/application/preferences';
+import { routeList } from '@/features/routes/application/routes';
 import { me } from '@/features/session/application/me';
 import { asFailure } from '@/infrastructure/failure';
 import { withItem } from '@/infrastructure/lists';
 import { riderStore } from '@/infrastructure/rider-store';
+import { refreshAll } from '@/infrastructure/server-copy';
 import { requestForecast } from '../data/forecasts-api';
 import { forecastList } from './forecasts';
+import { plannedRides } from './planned-rides';
 
 /** After this, the same ride is a new question, which gets new weather. */
 const RETRY_WITHIN_MS = 10 * MINUTE_MS;
@@ -29,8 +32,8 @@ export async function runForecast(request: ForecastRequest): Promise<Forecast | 
     const forecast = await requestForecast(request, idempotencyKey(request));
     unanswered.setState({ question: '' });
     forecastList.change((forecasts) => withItem(forecasts, forecast));
-    // The saved count must be right even if the network goes before Home is next shown.
-    setTimeout(() => me.refresh());
+    // Home must be right even if the network goes before it is next shown.
+    setTimeout(() => refreshAll([me, plannedRides, routeList]));
     return forecast;
   } catch (error) {
     if (asFailure(error).code !== 'quota_exceeded') throw error;

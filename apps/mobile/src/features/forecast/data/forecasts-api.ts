@@ -1,13 +1,19 @@
 import {
+  feedbackResponseSchema,
   forecastIndexSchema,
   forecastPageSchema,
   forecastSchema,
   nextRideSchema,
+  type Feedback,
   type Forecast,
   type ForecastIndex,
   type ForecastRequest,
+  type NextRide,
+  type Preferences,
 } from '@cwg/contracts';
-import { fetchAs } from '@/infrastructure/http';
+import { fetchAs, send } from '@/infrastructure/http';
+
+const addressOf = (id: string): string => `/forecasts/${encodeURIComponent(id)}`;
 
 export function requestForecast(data: ForecastRequest, idempotencyKey: string): Promise<Forecast> {
   const headers = { 'Idempotency-Key': idempotencyKey };
@@ -25,9 +31,21 @@ export async function fetchForecasts(limit: number, cursor?: string): Promise<Fo
 }
 
 export function fetchForecast(id: string): Promise<Forecast> {
-  return fetchAs(forecastSchema, { url: `/forecasts/${encodeURIComponent(id)}` });
+  return fetchAs(forecastSchema, { url: addressOf(id) });
 }
 
-export async function fetchNextRide(): Promise<Forecast | null> {
-  return (await fetchAs(nextRideSchema, { url: '/forecasts/next' })).forecast;
+export function requestForecastDeletion(id: string): Promise<unknown> {
+  return send({ method: 'delete', url: addressOf(id) });
+}
+
+export function fetchPlannedRides(): Promise<NextRide> {
+  return fetchAs(nextRideSchema, { url: '/forecasts/next' });
+}
+
+export async function sendFeedback(id: string, felt: Feedback): Promise<Preferences> {
+  const call =
+    felt === 'skipped'
+      ? { url: `${addressOf(id)}/skipped` }
+      : { url: `${addressOf(id)}/feedback`, data: { felt } };
+  return (await fetchAs(feedbackResponseSchema, { method: 'put', ...call })).preferences;
 }

@@ -19,8 +19,14 @@ import { useColors } from '@/theme/theme';
 import { rideLine } from './ride-points';
 import { outfitAtStart } from './wear/headline';
 
-export function ForecastRow({ forecast }: { forecast: Forecast }): ReactNode {
-  const figures = useFigures(forecast.startAt);
+interface ForecastRowProps {
+  forecast: Forecast;
+  /** A further row of the same card. */
+  children?: ReactNode;
+}
+
+export function ForecastRow({ forecast, children }: ForecastRowProps): ReactNode {
+  const figures = useFigures(forecast);
   const { quiet } = useColors();
   const stale = isStale(forecast.fetchedAt, useNow());
   const { source } = forecast.weather;
@@ -44,6 +50,7 @@ export function ForecastRow({ forecast }: { forecast: Forecast }): ReactNode {
         </Column>
         <Icon name="forward" size={18} color={quiet} />
       </TapRow>
+      {children}
     </RowsCard>
   );
 }

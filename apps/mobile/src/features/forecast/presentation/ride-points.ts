@@ -6,7 +6,7 @@ import {
   type ForecastLeg,
   type Outlook,
 } from '@cwg/contracts';
-import { momentLabel } from '@/localization/dates';
+import { momentLabel, zoneLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
 
 export interface RidePoint extends Conditions {
@@ -43,6 +43,7 @@ export function temperatureRange(values: readonly number[], figures: Figures): s
 export function rideLine(forecast: Forecast, figures: Figures): string {
   const { startAt, effort, direction } = forecast;
   const when = `${momentLabel(startAt, figures)}–${figures.time(finishOf(forecast))}`;
+  const zone = zoneLabel(forecast.timeZone, startAt);
   const reversed = direction === 'reverse' ? [strings.plan.directions.reverse] : [];
-  return [when, strings.efforts[effort], ...reversed].join(' · ');
+  return [zone ? `${when} ${zone}` : when, strings.efforts[effort], ...reversed].join(' · ');
 }

@@ -7,6 +7,7 @@ import {
   useHasOlderForecasts,
 } from '@/features/forecast/application/forecasts';
 import { ForecastRow } from '@/features/forecast/presentation/forecast-row';
+import { useFigures } from '@/features/preferences/application/preferences';
 import { dayLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
 import { space } from '@/theme/theme';
@@ -20,11 +21,12 @@ export function HistoryScreen(): ReactNode {
   const loaded = forecastList.use();
   const forecasts = loaded ?? [];
   const patterns = patternList.use() ?? [];
+  const figures = useFigures();
   const hasOlder = useHasOlderForecasts();
 
   const renderForecast = (forecast: Forecast, index: number): ReactElement => {
-    const day = dayLabel(forecast.createdAt);
-    const opensDay = index === 0 || day !== dayLabel(forecasts[index - 1]!.createdAt);
+    const day = dayLabel(forecast.createdAt, figures);
+    const opensDay = index === 0 || day !== dayLabel(forecasts[index - 1]!.createdAt, figures);
     return (
       <Column style={opensDay && { paddingTop: space.s }}>
         {opensDay && <Overline>{words.made(day)}</Overline>}

@@ -6,11 +6,11 @@ import {
   type PreferencesPatch,
 } from '@cwg/contracts';
 import { getCalendars } from 'expo-localization';
-import moment from 'moment';
 import { useMemo } from 'react';
 import { changeMe, me } from '@/features/session/application/me';
 import { asFailure, type Failure } from '@/infrastructure/failure';
 import { riderStore } from '@/infrastructure/rider-store';
+import { clockIn } from '@/localization/dates';
 import { savePreferences } from '../data/preferences-api';
 
 /** Changes that show at once and are still on their way to the server, oldest first. */
@@ -48,8 +48,9 @@ export function preferencesSaved(): Promise<void> {
 
 const deviceClock24 = getCalendars()[0].uses24hourClock;
 
-/** Figures in the rider's units and on the device's clock. */
-export function useFigures(startAt?: string): Figures {
+/** Figures in the rider's units, with times in a ride's zone or else the phone's. */
+export function useFigures(ride: { startAt?: string; timeZone?: string } = {}): Figures {
+  const { startAt, timeZone } = ride;
   // Every row of a list calls this, so it follows the units and nothing else.
   const saved = me.use((rider) => rider?.preferences.units) ?? DEFAULT_PREFERENCES.units;
   const units =
@@ -60,7 +61,7 @@ export function useFigures(startAt?: string): Figures {
       units,
       clock24,
       startAt,
-      utcOffsetMin: (time) => moment(time).utcOffset(),
+      utcOffsetMin: (time) => clockIn(timeZone, time).utcOffset(),
     });
-  }, [units, startAt]);
+  }, [units, startAt, timeZone]);
 }

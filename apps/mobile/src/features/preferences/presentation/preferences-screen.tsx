@@ -10,6 +10,8 @@ import {
   Page,
   RowsCard,
   Section,
+  Tag,
+  ThemedText,
 } from '@/components/ui';
 import { SyncedSpeed } from '@/features/connections/presentation/synced-speed';
 import { me } from '@/features/session/application/me';
@@ -24,8 +26,10 @@ const OFFSETS_C = { cold: -3, neutral: 0, warm: 3 } as const;
 
 function PreferencesForm(): ReactNode {
   const preferences = usePreferences();
-  const { comfortOffsetC, units, ownedItems } = preferences;
+  const { comfortOffsetC, units, ownedItems, newItems } = preferences;
   const figures = useFigures();
+  const leaning = comfortOffsetC < 0 ? 'cold' : comfortOffsetC > 0 ? 'warm' : 'neutral';
+  const between = leaning !== 'neutral' && comfortOffsetC !== OFFSETS_C[leaning];
 
   return (
     <>
@@ -33,9 +37,14 @@ function PreferencesForm(): ReactNode {
         <Choice
           label={words.comfort}
           options={words.comforts}
-          value={comfortOffsetC < 0 ? 'cold' : comfortOffsetC > 0 ? 'warm' : 'neutral'}
+          value={between ? undefined : leaning}
           onChange={(comfort) => saveOrSay({ comfortOffsetC: OFFSETS_C[comfort] })}
         />
+        {between && (
+          <ThemedText kind="smallStrong">
+            {words.between[leaning](figures.of('temperatureChange', Math.abs(comfortOffsetC)))}
+          </ThemedText>
+        )}
         <Hint>{words.comfortHint(figures.of('temperatureChange', OFFSETS_C.warm))}</Hint>
       </Section>
       <Section title={words.speeds}>
@@ -68,6 +77,7 @@ function PreferencesForm(): ReactNode {
               key={garment}
               lead={<GarmentGlyph garment={garment} size={28} />}
               label={garmentLabel(garment)}
+              tag={newItems?.includes(garment) && <Tag warm>{words.newItem}</Tag>}
               on={ownedItems.includes(garment)}
               onChange={(owned) => saveOrSay({ [owned ? 'addItems' : 'removeItems']: [garment] })}
             />

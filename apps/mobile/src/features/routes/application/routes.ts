@@ -18,7 +18,7 @@ export const routeList = new ServerCopy<Route[]>({
   load: fetchRoutes,
 });
 
-export async function deleteRoute(id: string): Promise<void> {
-  await requestRouteDeletion(id).catch(ignoring('not_found'));
+export async function deleteRoute(id: string, forecasts: 'keep' | 'delete'): Promise<void> {
+  await requestRouteDeletion(id, forecasts).catch(ignoring('not_found'));
   routeList.change((routes) => routes && routes.filter((route) => route.id !== id));
 }

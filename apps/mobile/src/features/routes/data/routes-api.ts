@@ -1,8 +1,10 @@
 import {
   courseSchema,
+  importedRouteSchema,
   routePageSchema,
   routeSchema,
   type Course,
+  type ImportedRoute,
   type Route,
 } from '@cwg/contracts';
 import { fetchAs, send, TIMEOUT_MS } from '@/infrastructure/http';
@@ -26,11 +28,14 @@ export function fetchCourse(id: string): Promise<Course> {
   return fetchAs(courseSchema, { url: `/routes/${encodeURIComponent(id)}/course` });
 }
 
-export function uploadRoute({ name, size, body }: PickedFile): Promise<Route> {
-  return fetchAs(routeSchema, {
+export function uploadRoute(
+  { name, size, body }: PickedFile,
+  track?: number,
+): Promise<ImportedRoute> {
+  return fetchAs(importedRouteSchema, {
     method: 'post',
     url: '/routes',
-    params: { fileName: name },
+    params: { fileName: name, track },
     headers: { 'Content-Type': 'application/gpx+xml' },
     timeout: TIMEOUT_MS + Math.floor(size / SLOW_BYTES_PER_MS),
     ...body,
@@ -41,6 +46,10 @@ export function requestSampleRoute(): Promise<Route> {
   return fetchAs(routeSchema, { method: 'post', url: '/routes/sample' });
 }
 
-export function requestRouteDeletion(id: string): Promise<unknown> {
-  return send({ method: 'delete', url: `/routes/${encodeURIComponent(id)}` });
+export function requestRouteDeletion(id: string, forecasts: 'keep' | 'delete'): Promise<unknown> {
+  return send({
+    method: 'delete',
+    url: `/routes/${encodeURIComponent(id)}`,
+    params: { forecasts },
+  });
 }

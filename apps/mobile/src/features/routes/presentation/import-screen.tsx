@@ -1,5 +1,4 @@
-import type { Route } from '@cwg/contracts';
-import { router } from 'expo-router';
+import type { ImportedRoute } from '@cwg/contracts';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Action, Card, FailureNotice, ThemedText, Page, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
@@ -9,27 +8,37 @@ import {
   importFile,
   type PickedFile,
 } from '../application/importing';
+import { planImported } from './after-import';
 import { SampleRouteAction } from './sample-route-action';
+import { TrackPicker } from './track-picker';
 
 const words = strings.importRoute;
 
-function plan({ id }: Route): void {
-  router.replace(`/plan/${id}`);
-}
-
 export function ImportScreen(): ReactNode {
-  const [file, setFile] = useState<PickedFile>();
+  const [{ file, route }, setProgress] = useState<{ file?: PickedFile; route?: ImportedRoute }>({});
   const { run, busy, failure } = useTask(
     async (again?: PickedFile) => {
-      setFile(again);
+      setProgress({ file: again });
       const chosen = again ?? (await chooseFile());
-      setFile(chosen);
-      return chosen && importFile(chosen);
+      setProgress({ file: chosen });
+      const imported = chosen && (await importFile(chosen));
+      setProgress({ file: chosen, route: imported });
+      return imported;
     },
-    { next: (route) => route && plan(route), late: (route) => route && words.late(route.name) },
+    {
+      next: (imported) => imported && !imported.choice && planImported(imported),
+      late: (imported) => imported && words.late(imported.name),
+    },
   );
   useEffect(() => discardPickedFiles, []);
 
+  if (file && route?.choice) {
+    return (
+      <Page>
+        <TrackPicker file={file} first={route} choice={route.choice} />
+      </Page>
+    );
+  }
   return (
     <Page>
       <Card>
@@ -39,7 +48,7 @@ export function ImportScreen(): ReactNode {
         {file && <ThemedText kind="smallStrong">{file.name}</ThemedText>}
         <FailureNotice failure={failure} onRetry={() => run(file)} />
       </Card>
-      <SampleRouteAction onAdded={plan} />
+      <SampleRouteAction onAdded={planImported} />
     </Page>
   );
 }

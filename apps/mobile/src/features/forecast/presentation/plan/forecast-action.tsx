@@ -1,11 +1,10 @@
 import type { ForecastRequest } from '@cwg/contracts';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Action, Hint, Notice, useTask } from '@/components/ui';
+import { Action, Hint, Notice } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { useLastForecast } from '../../application/forecasts';
-import { runForecast } from '../../application/run-forecast';
 import { ForecastRow } from '../forecast-row';
+import { useForecasting } from '../use-forecasting';
 
 const words = strings.plan;
 
@@ -28,16 +27,13 @@ interface ForecastActionProps {
 
 /** The Forecast button, which is also the retry, and why it last gave no forecast. */
 export function ForecastAction({ routeId, request }: ForecastActionProps): ReactNode {
-  const { run, busy, failure } = useTask(() => runForecast(request!), {
-    next: (made) => router.push(made === 'quota-spent' ? '/paywall' : `/forecast/${made.id}`),
-    late: (made) => (made === 'quota-spent' ? strings.paywall.spent : words.late(made.routeName)),
-  });
+  const { run, busy, failure } = useForecasting('push');
   const offline = failure?.code === 'offline';
   return (
     <>
       {failure && <Notice warn>{offline ? words.offline : failure.message}</Notice>}
       {failure?.retryable && <LastForecast routeId={routeId} offline={offline} />}
-      <Action label={words.submit} busy={busy} disabled={!request} onPress={run} />
+      <Action label={words.submit} busy={busy} disabled={!request} onPress={() => run(request!)} />
     </>
   );
 }

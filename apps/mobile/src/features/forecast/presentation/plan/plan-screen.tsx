@@ -1,86 +1,52 @@
-import { SPEED_FIELD } from '@cwg/advice';
-import type { Route } from '@cwg/contracts';
-import moment from 'moment';
-import { useState, type ReactNode } from 'react';
-import {
-  Action,
-  Choice,
-  Column,
-  ThemedText,
-  Field,
-  Hint,
-  ItemPage,
-  Page,
-  FieldError,
-  Row,
-  Section,
-  TimeField,
-  useNow,
-} from '@/components/ui';
+import type { Direction, Route } from '@cwg/contracts';
+import type { ReactNode } from 'react';
+import { Choice, Column, Hint, ItemPage, Page, Section, ThemedText, useNow } from '@/components/ui';
 import { PlatformCredits } from '@/features/connections/presentation/platform-credit';
 import { useFigures, usePreferences } from '@/features/preferences/application/preferences';
 import { loadRoute, routeList } from '@/features/routes/application/routes';
 import { DeleteRoute } from '@/features/routes/presentation/delete-route';
 import { routeFacts } from '@/features/routes/presentation/route-facts';
+import { RouteNotices } from '@/features/routes/presentation/route-notices';
 import { me } from '@/features/session/application/me';
-import { durationLabel } from '@/localization/dates';
 import { strings } from '@/localization/strings';
-import {
-  DAY_FORMAT,
-  durationText,
-  newPlanForm,
-  planRide,
-  type PlanForm,
-} from '../../application/ride-plan';
+import { forgetForecasts } from '../../application/deletion';
+import type { PlanOrigin } from '../../application/planning/opening-form';
+import { fromOtherEnd } from '../../application/planning/plan-form';
+import { planRide } from '../../application/planning/ride-plan';
+import { usePlanForm } from '../../application/planning/use-plan-form';
+import { DurationSection } from './duration-section';
 import { ForecastAction } from './forecast-action';
 import { StartFromHere } from './start-from-here';
+import { StartSection } from './start-section';
+import { StopsAndRideHome } from './stops-and-ride-home';
 
 const words = strings.plan;
-const DAYS_AHEAD = 7;
 
-function dayOptions(now: number): Record<string, string> {
-  const days = Array.from({ length: DAYS_AHEAD + 1 }, (_, ahead) => {
-    const day = moment(now).add(ahead, 'days');
-    return [day.format(DAY_FORMAT), ahead === 0 ? strings.common.today : day.format('ddd D')];
-  });
-  return Object.fromEntries(days);
-}
-
-function Plan({ route }: { route: Route }): ReactNode {
+function Plan({ route, origin }: { route: Route; origin: PlanOrigin }): ReactNode {
   const now = useNow();
   const preferences = usePreferences();
-  const figures = useFigures();
-  const [form, setForm] = useState(() => newPlanForm(now));
-  const change = (patch: Partial<PlanForm>): void => setForm((before) => ({ ...before, ...patch }));
-  const plan = planRide(form, route, preferences, now);
-  const { duration, hillyMin, request } = plan;
+  const figures = useFigures(route);
+  const [form, change] = usePlanForm(route, origin, now);
+  const plan = planRide(form, { route, preferences, figures, now });
+  const section = { route, form, plan, figures, change };
+  const turn = (direction: Direction): void => {
+    if (direction === form.direction) return;
+    change({ direction, stops: fromOtherEnd(form.stops, route.distanceKm, figures) });
+  };
 
   return (
-    <Page shows={[routeList, me]} footer={<ForecastAction routeId={route.id} request={request} />}>
+    <Page
+      shows={[routeList, me]}
+      footer={<ForecastAction routeId={route.id} request={plan.request} />}
+    >
       <Column gap="hair">
         <ThemedText kind="heading">{route.name}</ThemedText>
         <Hint>{routeFacts(route, figures)}</Hint>
         <PlatformCredits of={[route.platform]} />
       </Column>
-      <Section title={words.start}>
-        <Choice
-          label={words.day}
-          options={dayOptions(now)}
-          perLine={4}
-          value={form.day}
-          onChange={(day) => change({ day })}
-        />
-        <Row spread wrap>
-          <ThemedText>{words.time}</ThemedText>
-          <TimeField
-            label={words.time}
-            value={form.time}
-            shown={figures.clockTime(moment(form.time, 'HH:mm').toISOString())}
-            onChange={(time) => change({ time })}
-          />
-        </Row>
-        <FieldError>{plan.startProblem}</FieldError>
-      </Section>
+      <RouteNotices route={route} />
+      <StartSection {...section} now={now} />
+      <StopsAndRideHome {...section} />
       <Section title={words.effort}>
         <Choice
           label={words.effort}
@@ -89,38 +55,13 @@ function Plan({ route }: { route: Route }): ReactNode {
           onChange={(effort) => change({ effort })}
         />
       </Section>
-      <Section title={words.duration}>
-        <Row>
-          {(['hours', 'minutes'] as const).map((part) => (
-            <Field
-              key={part}
-              grow
-              label={words[part]}
-              inputMode="numeric"
-              selectTextOnFocus
-              value={duration[part]}
-              onChangeText={(text) => change({ duration: { ...duration, [part]: text } })}
-            />
-          ))}
-        </Row>
-        <FieldError>{plan.durationProblem}</FieldError>
-        {!form.duration && (
-          <Hint>{words.atSpeed(figures.of('speed', preferences[SPEED_FIELD[form.effort]]))}</Hint>
-        )}
-        {hillyMin !== null && (
-          <Action
-            look="outline"
-            label={words.hilly(durationLabel(hillyMin))}
-            onPress={() => change({ duration: durationText(hillyMin) })}
-          />
-        )}
-      </Section>
+      <DurationSection {...section} />
       <Section title={words.direction}>
         <Choice
           label={words.direction}
           options={words.directions}
           value={form.direction}
-          onChange={(direction) => change({ direction })}
+          onChange={turn}
         />
         <StartFromHere
           routeId={route.id}
@@ -130,19 +71,22 @@ function Plan({ route }: { route: Route }): ReactNode {
           onChange={(joining) => change({ joining })}
         />
       </Section>
-      <DeleteRoute route={route} />
+      <DeleteRoute
+        route={route}
+        onForecastsDeleted={() => forgetForecasts(({ routeId }) => routeId === route.id)}
+      />
     </Page>
   );
 }
 
-export function PlanScreen({ routeId }: { routeId: string }): ReactNode {
+export function PlanScreen({ routeId, ...origin }: PlanOrigin & { routeId: string }): ReactNode {
   return (
     <ItemPage
-      key={routeId}
+      key={[routeId, origin.from, origin.at].join()}
       list={routeList}
       id={routeId}
       load={loadRoute}
-      render={(route) => <Plan route={route} />}
+      render={(route) => <Plan route={route} origin={origin} />}
     />
   );
 }

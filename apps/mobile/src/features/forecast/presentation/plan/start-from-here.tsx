@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { Action, Column, Hint, Notice, FieldError, useLoaded, useTask } from '@/components/ui';
 import { strings } from '@/localization/strings';
-import { findJoining, locationAllowed, type Joining } from '../../application/joining';
+import { findJoining, locationAllowed, type Joining } from '../../application/planning/joining';
 
 const words = strings.plan;
 const WORTH_MENTIONING_KM = 1;

@@ -12,6 +12,7 @@ import {
 } from '@/components/ui';
 import { strings } from '@/localization/strings';
 import { space } from '@/theme/theme';
+import { BetterStartRow } from '../replan/better-start-row';
 import type { TabProps } from '../tab-props';
 import { HeadlineCard } from './headline-card';
 import { ItemRow } from './item-row';
@@ -69,6 +70,7 @@ export function WearTab({ forecast, figures }: TabProps): ReactNode {
     <>
       <Cautions messages={cautions.grave} />
       <HeadlineCard forecast={forecast} figures={figures} />
+      {forecast.betterStart && <BetterStartRow forecast={forecast} figures={figures} />}
       <Cautions messages={cautions.plain} />
       {stops.length > 0 && <Stops stops={stops} />}
       <SwitchLine label={words.packing} on={packing} onChange={setPacking} />

@@ -1,9 +1,9 @@
 import { nearestOnCourse } from '@cwg/advice';
 import type { Course } from '@cwg/contracts';
 import { fetchCourse } from '@/features/routes/data/routes-api';
-import { currentPosition } from '../data/position';
+import { currentPosition } from '../../data/position';
 
-export { locationAllowed } from '../data/position';
+export { locationAllowed } from '../../data/position';
 
 /** Further than this from the route, even allowing for the position's error, the rider is not on it. */
 const FAR_KM = 5;
