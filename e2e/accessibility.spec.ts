@@ -37,6 +37,8 @@ for (const colorScheme of ['light', 'dark']) {
     await audit(rider.button('Import a GPX file'));
     await open(rider.button('Import a GPX file'), rider.button('Choose a GPX file'));
     await open(rider.button('Try a sample route'), rider.button('Forecast'));
+    await rider.button('Add a stop').click();
+    await open(rider.button('Add the ride home'), rider.button('Remove the ride home'));
     await open(rider.button('Delete route'), rider.button('Cancel'));
     await rider.answer('Cancel');
     await open(rider.button('Forecast'), rider.button(/^Cap/));

@@ -148,7 +148,7 @@ test('a name full of markup stays text, and its forecast outlives the route', as
   await rider.back();
   await rider.button(/GPX 20/).click();
   await rider.button('Delete route').click();
-  await rider.answer('Delete route');
+  await rider.answer('Delete only the route');
   await expect(rider.text('Connect a platform or import a GPX file')).toBeVisible();
   await rider.tab('History').click();
   await rider.button(/^Jersey and shorts/).click();

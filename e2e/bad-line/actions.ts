@@ -1,4 +1,7 @@
+import { northboundGpx } from '../../apps/server/test/support/gpx';
+import { inHours } from '../support/account';
 import { expect } from '../support/app';
+import { TWO_RIDES } from '../support/files';
 
 /*
  * Every action that calls the server. actions.spec.ts takes each through a cut, a lost and a slow
@@ -27,6 +30,16 @@ const connectedAt =
     await account.open(path);
   };
 const planning = async ({ account }) => account.open(`/plan/${(await account.addRoute()).id}`);
+/** Tomorrow's ride has a forecast, made before the rider said that they run cold. */
+const outdatedOn =
+  (pathOf) =>
+  async ({ account }) => {
+    const forecast = await account.addForecast(await account.addRoute());
+    await account.patch('/preferences', { comfortOffsetC: -3 });
+    await account.open(pathOf(forecast));
+  };
+const onHome = outdatedOn(() => '/');
+const onResult = outdatedOn(({ id }) => `/forecast/${id}`);
 const approving = (open) => async (scene) => {
   await open(scene);
   await tap('Connect with Strava')(scene);
@@ -37,12 +50,22 @@ const signedOut = ({ page, server }) => page.goto(server.url);
 const count = (path, list, wanted) => async (scene) =>
   (await scene.account.read(path))[list].length === wanted;
 const planIs = (plan) => async (scene) => (await scene.account.read('/me')).user.plan === plan;
+const spent = (units) => async (scene) =>
+  (await scene.account.read('/me')).quota.remaining === 20 - units;
 const tokenIsDead = async ({ account }) => (await account.get('/me')).status === 401;
 const opensWith =
   (login) =>
   async ({ account }) =>
     (await account.post('/auth/signin', { ...account.login, create: false, ...login })).status ===
     200;
+
+const UPDATE = {
+  call: 'POST /forecasts',
+  act: tap('Update'),
+  shown: 'With your new preferences: add',
+  late: 'Your forecast for Test route is in History.',
+  done: spent(2),
+};
 
 export const ACTIONS = {
   'sign in': {
@@ -137,6 +160,36 @@ export const ACTIONS = {
     done: tokenIsDead,
     stays: true,
   },
+  'import a file': {
+    call: 'POST /routes',
+    given: at('/import'),
+    act: ({ rider }) => rider.pick(northboundGpx(42)),
+    again: tap('Try again'),
+    shown: 'Start time',
+    late: 'Test route is on Home.',
+    done: count('/routes', 'routes', 1),
+  },
+  'pick another track': {
+    call: 'DELETE /routes',
+    async given({ account, rider }) {
+      await account.open('/import');
+      await rider.pick(TWO_RIDES);
+      await expect(rider.button(/^Long/)).toBeVisible();
+    },
+    act: tap(/^Long/),
+    shown: 'Start time',
+    late: 'Long is on Home.',
+    done: async ({ account }) =>
+      String((await account.read('/routes')).routes.map(({ name }) => name)) === 'Long',
+  },
+  'add the sample route': {
+    call: 'POST /routes/sample',
+    given: at('/import'),
+    act: tap('Try a sample route'),
+    shown: 'Start time',
+    late: 'is on Home.',
+    done: count('/routes', 'routes', 1),
+  },
   'delete a route': {
     call: 'DELETE /routes',
     given: planning,
@@ -150,7 +203,34 @@ export const ACTIONS = {
     act: tap('Forecast'),
     shown: 'At the start',
     late: 'Your forecast for Test route is in History.',
-    done: async ({ account }) => (await account.read('/me')).quota.remaining === 19,
+    done: spent(1),
+  },
+  'update on Home': { ...UPDATE, given: onHome },
+  'update on the forecast': { ...UPDATE, given: onResult },
+  'remove the next ride': {
+    call: /^PUT .*skipped/,
+    given: onHome,
+    act: confirm('Remove', 'Remove'),
+    shown: 'Ride removed',
+    done: async ({ account }) => !(await account.read('/forecasts/next')).forecast,
+  },
+  'say how a ride felt': {
+    call: /^PUT .*feedback/,
+    async given({ account }) {
+      await account.addForecast(await account.addRoute('Errand', 2), inHours(-0.2));
+      await account.open();
+    },
+    act: ({ rider }) => rider.radio('Too cold').click(),
+    shown: 'as if it were 1 °C colder',
+    late: null,
+    done: async ({ account }) => (await account.read('/me')).preferences.comfortOffsetC === -1,
+  },
+  'delete a forecast': {
+    call: 'DELETE /forecasts',
+    given: onResult,
+    act: confirm('Delete forecast', 'Delete forecast'),
+    shown: 'Forecast deleted',
+    done: count('/forecasts', 'forecasts', 0),
   },
   'untick a garment': {
     call: 'PATCH /preferences',

@@ -16,9 +16,15 @@ export async function accountOn(page, url) {
     ...api,
     read: (path) => body(api.get(path)),
     addRoute: (name = 'Test route', km = 42) => body(api.post('/routes', northboundGpx(km, name))),
-    addForecast: ({ id }, startAt = inHours(24)) =>
+    addForecast: ({ id }, startAt = inHours(24), plan = {}) =>
       body(
-        api.post('/forecasts', { routeId: id, startAt, effort: 'moderate', direction: 'forward' }),
+        api.post('/forecasts', {
+          routeId: id,
+          startAt,
+          effort: 'moderate',
+          direction: 'forward',
+          ...plan,
+        }),
       ),
     connect: (platform) => body(connect(api, platform, { athlete: '77' })),
     /** Opens the app at a screen, already signed in with this account's token. */

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -77,17 +77,27 @@ export function riderOn(page, url) {
 
 /** Each test has the built demo server to itself, with fixed weather that it can set. */
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  server: async ({}, provide) => {
+  /** With `test.use({ beginsAt })`, `server.setNow` moves the server's clock and the page's. */
+  beginsAt: [undefined, { option: true }],
+  server: async ({ beginsAt, page }, provide) => {
     const dir = mkdtempSync(join(tmpdir(), 'cwg-e2e-'));
     const { WEATHER_FIXTURE, setWeather } = weatherFixture(dir);
-    const server = runServer([...BUILT, '--demo'], { PORT: '0', DATA_DIR: dir, WEATHER_FIXTURE });
+    const CLOCK_SHIFT_FILE = join(dir, 'clock-shift');
+    const setNow = (time) => {
+      writeFileSync(`${CLOCK_SHIFT_FILE}.next`, String(Date.parse(time) - Date.now()));
+      renameSync(`${CLOCK_SHIFT_FILE}.next`, CLOCK_SHIFT_FILE);
+      return page.clock.setSystemTime(time);
+    };
+    if (beginsAt) await setNow(beginsAt);
+    const clock = beginsAt ? ['--import', new URL('shifted-clock.js', import.meta.url).href] : [];
+    const settings = { PORT: '0', DATA_DIR: dir, WEATHER_FIXTURE, CLOCK_SHIFT_FILE };
+    const server = runServer([...clock, ...BUILT, '--demo'], settings);
     const command = async (...words) => {
       const run = runServer([...BUILT, ...words], { DATA_DIR: dir });
       await run.exited;
       return run.output().match(/^\S+$/m)[0];
     };
-    await provide({ url: await server.listening(), setWeather, command });
+    await provide({ url: await server.listening(), setWeather, setNow, command });
     await server.stop();
     rmSync(dir, { recursive: true });
   },

@@ -1,7 +1,12 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-export const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-GB', timezoneId: 'UTC' };
+/** In the zone of the generated routes. */
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: 'en-GB',
+  timezoneId: 'Europe/Zurich',
+};
 
 /** CHROMIUM, or one on PATH, or else Playwright's own download. */
 export function chromiumOptions() {
