@@ -58,6 +58,21 @@ test('Home lists forecast routes first, and has a search from eight routes', asy
   await expect(rider.text('Next ride')).toBeVisible();
 });
 
+test('deleting a synced route says that it will stay away', async ({ rider, account }) => {
+  await account.connect('strava');
+  await account.open();
+  await rider
+    .button(/ Strava \d/)
+    .first()
+    .click();
+  await rider.button('Delete route').click();
+  await expect(
+    rider.text('It stays on Strava, but syncing will not bring it back'),
+  ).toBeInViewport();
+  await rider.answer('Delete route');
+  await expect(rider.text('Route deleted')).toBeVisible();
+});
+
 test('a chosen duration can be reset, goes with the effort, and must be possible', async ({
   rider,
   account,

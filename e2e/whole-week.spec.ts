@@ -35,12 +35,12 @@ test('a week of commuting, with both ways checked twice a day, fits the free quo
     }
     await expect(page.getByLabel('Back at')).toHaveValue('17:30');
     await rider.forecast();
-    await expect(rider.text('Today, 07:45–08:21 · Easy')).toBeVisible();
+    await expect(rider.text('Today, 07:45–08:21 · Easy · Back at 17:30')).toBeVisible();
     await expect(rider.text(/^For the ride home: .*rain jacket/)).toBeVisible();
 
     server.setWeather({ tempC: 19, overrides: [{ ...evening, tempC: 15 }] });
     await openAt(day, '16:30');
-    await rider.button('Update').click();
+    await rider.button('Update the ride home').click();
     await expect(rider.text('Today, 17:30–18:06 · Easy · Reverse')).toBeVisible();
     await expect(
       rider.text(/^Colder than at 07:0\d: add .*arm warmers.* if you can/),

@@ -5,7 +5,17 @@ import { getLocales } from 'expo-localization';
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Platform } from 'react-native';
 import { gpxOf } from '../../server/test/support/gpx';
-import { backend, forecastARide, go, importFile, launch, seen, signIn, tap } from './support/app';
+import {
+  answer,
+  backend,
+  forecastARide,
+  go,
+  importFile,
+  launch,
+  seen,
+  signIn,
+  tap,
+} from './support/app';
 
 test('sign-in says what is wrong beside each field', async () => {
   await launch();
@@ -72,7 +82,37 @@ test('Plan Ride takes a time from the phone’s picker, and works without locati
   expect(screen.getByRole('button', { name: 'Forecast' })).toBeDisabled();
   fireEvent.changeText(screen.getByLabelText('Hours'), '2');
   await tap('Forecast');
-  expect(await seen(/06:30–09:11 · Moderate/)).toBeOnTheScreen();
+  expect(await seen(/06:30–09:11.* · Moderate/)).toBeOnTheScreen();
+});
+
+test('a day with a stop and a ride home is planned, updated and deleted', async () => {
+  await signIn();
+  await importFile();
+  await tap('Add a stop');
+  await tap('Add the ride home');
+  await tap('Forecast');
+  expect(await seen(/^Your stop at km 21/)).toBeOnTheScreen();
+  expect(await seen(/^Back at .* Feels like 13/)).toBeOnTheScreen();
+
+  await go('/preferences');
+  await tap('Run cold', 'radio');
+  await go('/');
+  await tap('Update');
+  expect(await seen(/^With your new preferences: /)).toBeOnTheScreen();
+  await tap('Delete forecast');
+  await answer('Delete forecast');
+  expect(await seen('Your preferences have changed since this forecast.')).toBeOnTheScreen();
+});
+
+test('garments that a release added are marked new in Preferences', async () => {
+  await signIn();
+  await go('/preferences');
+  const { me, changeMe } = jest.requireActual('@/features/session/application/me');
+  const { preferences } = await me.reread();
+  backend().line = () => 'down';
+  expect(screen.queryByText('New')).toBeNull();
+  act(() => changeMe({ preferences: { ...preferences, newItems: ['headband'] } }));
+  expect(await screen.findByRole('checkbox', { name: 'New' })).toHaveTextContent(/^Headband/);
 });
 
 test('acceptance 10, offline history: a restart with no network stays signed in, on saved data', async () => {

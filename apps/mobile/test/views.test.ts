@@ -77,6 +77,17 @@ describe('the Wear tab', () => {
     ]);
   });
 
+  test('tags an item "for descents" only if it comes off at the bottom', () => {
+    const heights = through([0, 400], [10, 1100], [20, 400], [60, 400]);
+    const wetFromTop = { precipProbPct: (_hours, km) => (km > 12 ? 90 : 0), precipMmH: 2 };
+    const { byPacking } = viewOf({ course: courseOf(northbound(60, heights)), ...wetFromTop });
+    const timings = Object.fromEntries(byPacking[0].items.map((one) => [one.item, one.timing]));
+    expect(timings).toMatchObject({
+      'knee-warmers': 'for descents',
+      'rain-jacket': expect.stringMatching(/^on at /),
+    });
+  });
+
   test('shows a mere chance of rain as "if it rains", with no stop', () => {
     const { bySlot, stops } = viewOf({ precipProbPct: 30 });
     expect([bySlot.at(-1).items[0].timing, stops]).toEqual(['if it rains', []]);

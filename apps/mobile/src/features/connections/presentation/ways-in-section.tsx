@@ -2,16 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import {
   Action,
-  announce,
-  ask,
   Column,
-  FieldError,
+  ConfirmedAction,
   Hint,
   Row,
   RowsCard,
   Section,
   ThemedText,
-  useTask,
 } from '@/components/ui';
 import { me } from '@/features/session/application/me';
 import { strings } from '@/localization/strings';
@@ -24,44 +21,40 @@ interface WayInProps {
   name: string;
   detail: string;
   action: ReactNode;
-  problem?: string;
 }
 
-function WayIn({ name, detail, action, problem }: WayInProps): ReactNode {
+function WayIn({ name, detail, action }: WayInProps): ReactNode {
   return (
-    <Column style={{ paddingHorizontal: space.l, paddingVertical: space.m }}>
-      <Row spread wrap>
-        <Column gap="hair" style={{ flexShrink: 1 }}>
-          <ThemedText kind="strong">{name}</ThemedText>
-          <Hint>{detail}</Hint>
-        </Column>
-        {action}
-      </Row>
-      <FieldError>{problem}</FieldError>
-    </Column>
+    <Row spread wrap style={{ paddingHorizontal: space.l, paddingVertical: space.m }}>
+      <Column gap="hair" style={{ flexShrink: 1 }}>
+        <ThemedText kind="strong">{name}</ThemedText>
+        <Hint>{detail}</Hint>
+      </Column>
+      {action}
+    </Row>
   );
 }
 
 function PlatformRow({ way }: { way: PlatformWayIn }): ReactNode {
   const { name, athleteId, connected, removable } = way;
-  const { run, busy, failure } = useTask(async () => {
-    const sure = await ask({
-      title: words.question(name),
-      detail: (connected ? words.detailConnected : words.detail)(name),
-      answers: [{ value: true, label: words.confirm, destructive: true }],
-    });
-    if (!sure) return;
-    await removeWayIn(way);
-    announce(words.removed(name));
-  });
+  const remove = (
+    <ConfirmedAction
+      look="danger"
+      label={words.remove(name)}
+      question={{
+        title: words.question(name),
+        detail: (connected ? words.detailConnected : words.detail)(name),
+        answers: [{ value: true, label: words.confirm, destructive: true }],
+      }}
+      work={() => removeWayIn(way)}
+      done={words.removed(name)}
+    />
+  );
   return (
     <WayIn
       name={name}
       detail={(removable ? words.athlete : words.onlyAthlete)(athleteId)}
-      action={
-        removable && <Action look="danger" label={words.remove(name)} busy={busy} onPress={run} />
-      }
-      problem={failure?.message}
+      action={removable && remove}
     />
   );
 }

@@ -13,6 +13,8 @@ export interface Standing {
   outdatedBy: 'age' | 'preferences' | null;
   /** What Update asks for. Null once the ride has begun, or its route is gone. */
   update: ForecastRequest | null;
+  /** Once the rider is out, only the ride home is left to update. */
+  scope: 'day' | 'home';
   newerId: string | undefined;
   hasRoute: boolean;
   /** A better start that the rider can still take. */
@@ -43,6 +45,7 @@ export function useStanding(forecast: Forecast, now: number): Standing {
         ? 'preferences'
         : null,
     update,
+    scope: isToCome(forecast, now) ? 'day' : 'home',
     newerId,
     hasRoute,
     betterStart: canMove ? betterStart : undefined,

@@ -41,9 +41,15 @@ export function temperatureRange(values: readonly number[], figures: Figures): s
 
 /** Such as "Today, 09:00–11:10 · Moderate". */
 export function rideLine(forecast: Forecast, figures: Figures): string {
-  const { startAt, effort, direction } = forecast;
+  const { startAt, effort, direction, rideHome } = forecast;
   const when = `${momentLabel(startAt, figures)}–${figures.time(finishOf(forecast))}`;
   const zone = zoneLabel(forecast.timeZone, startAt);
-  const reversed = direction === 'reverse' ? [strings.plan.directions.reverse] : [];
-  return [zone ? `${when} ${zone}` : when, strings.efforts[effort], ...reversed].join(' · ');
+  return [
+    zone ? `${when} ${zone}` : when,
+    strings.efforts[effort],
+    direction === 'reverse' && strings.plan.directions.reverse,
+    rideHome && strings.result.backAt(figures.time(rideHome.startAt)),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }

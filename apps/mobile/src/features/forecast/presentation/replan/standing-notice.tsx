@@ -15,7 +15,7 @@ const words = strings.result;
 export function StandingNotice({ forecast }: { forecast: Forecast }): ReactNode {
   const now = useNow();
   const figures = useFigures();
-  const { outdatedBy, update, newerId, hasRoute } = useStanding(forecast, now);
+  const { outdatedBy, update, scope, newerId, hasRoute } = useStanding(forecast, now);
   const earlier = useEarlierForecast(forecast);
   const updating = useForecasting('replace');
 
@@ -32,7 +32,9 @@ export function StandingNotice({ forecast }: { forecast: Forecast }): ReactNode 
   return (
     <>
       <Notice
-        action={update ? { label: words.update, onPress: () => updating.run(update) } : again}
+        action={
+          update ? { label: words.update[scope], onPress: () => updating.run(update) } : again
+        }
       >
         {words.outdated[outdatedBy]}
       </Notice>

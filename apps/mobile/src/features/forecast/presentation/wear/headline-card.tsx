@@ -15,7 +15,8 @@ export function HeadlineCard({ forecast, figures }: TabProps): ReactNode {
   const { title, worn, others, pocketed, forRideHome } = outfitAtStart(recommendation);
   const everyday = everydayLine(recommendation, figures);
   const carrying = [
-    pocketed.length > 0 && words.pockets(garmentList(pocketed)),
+    pocketed.length > 0 &&
+      words[recommendation.takeBag ? 'toCarry' : 'pockets'](garmentList(pocketed)),
     forRideHome.length > 0 && words.forRideHome(garmentList(forRideHome)),
     recommendation.takeBag && words.bag,
   ].filter((line) => typeof line === 'string');

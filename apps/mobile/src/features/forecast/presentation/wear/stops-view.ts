@@ -38,6 +38,16 @@ function isWornAt(item: string, at: string, changes: readonly Change[]): boolean
   return last ? last.action === 'on' : !startsInPocket(item, changes);
 }
 
+function comesOffAtBottom(on: Change, changes: readonly Change[]): boolean {
+  return changes.find(({ item, at }) => item === on.item && at > on.at)?.landmark === 'bottom';
+}
+
+/** Whether what goes on at a top is still worn when the rider next changes. */
+export function outlastsDescent(on: Change, changes: readonly Change[]): boolean {
+  const changesAgain = changes.some(({ at, rideHome }) => at > on.at && rideHome === on.rideHome);
+  return changesAgain && !comesOffAtBottom(on, changes);
+}
+
 /** All the descents of a leg as one instruction. `ons` are the changes at their tops. */
 function descents(ons: readonly Change[], changes: readonly Change[], figures: Figures): StopView {
   const tops = ons.filter((change, index) => change.at !== ons[index - 1]?.at);
@@ -53,14 +63,9 @@ function descents(ons: readonly Change[], changes: readonly Change[], figures: F
     if (wornAt.length < tops.length)
       exceptions.set(places, [...(exceptions.get(places) ?? []), item]);
   }
-  const comesOff = (on: Change): boolean =>
-    changes.find(({ item, at }) => item === on.item && at > on.at)?.landmark === 'bottom';
   const keptOn = tops.flatMap((top) => {
-    const kept = itemsOf(ons.filter((on) => on.at === top.at && !comesOff(on)));
-    const hasBottom = changes.some(({ at, rideHome }) => at > top.at && rideHome === top.rideHome);
-    return kept.length > 0 && hasBottom
-      ? words.keepOn(garmentList(kept), figures.place(top.km))
-      : [];
+    const kept = itemsOf(ons.filter((on) => on.at === top.at && outlastsDescent(on, changes)));
+    return kept.length > 0 ? words.keepOn(garmentList(kept), figures.place(top.km)) : [];
   });
   return {
     at: tops[0]!.at,
@@ -70,7 +75,7 @@ function descents(ons: readonly Change[], changes: readonly Change[], figures: F
       ...[...exceptions].map(([places, items]) =>
         words.onlyAt(capitalised(garmentList(items)), places),
       ),
-      ...(ons.some(comesOff) ? [words.offAtBottom] : []),
+      ...(ons.some((on) => comesOffAtBottom(on, changes)) ? [words.offAtBottom] : []),
       ...keptOn,
     ],
   };

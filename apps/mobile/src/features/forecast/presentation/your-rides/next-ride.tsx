@@ -22,14 +22,19 @@ import { useForecasting } from '../use-forecasting';
 const words = strings.nextRide;
 
 function NextRideActions({ forecast, now }: { forecast: Forecast; now: number }): ReactNode {
-  const { outdatedBy, update } = useStanding(forecast, now);
+  const { outdatedBy, update, scope } = useStanding(forecast, now);
   const { run, busy, failure } = useForecasting('push');
   return (
     <Column gap="xs" style={styles.actions}>
       {outdatedBy === 'preferences' && <Hint>{strings.result.outdated.preferences}</Hint>}
       <Row wrap>
         {outdatedBy && update && (
-          <Action grow label={strings.result.update} busy={busy} onPress={() => run(update)} />
+          <Action
+            grow
+            label={strings.result.update[scope]}
+            busy={busy}
+            onPress={() => run(update)}
+          />
         )}
         <ConfirmedAction
           grow
