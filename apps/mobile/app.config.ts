@@ -6,7 +6,7 @@ const DEEP_GREEN = '#14403E';
 const config: ExpoConfig = {
   name: 'Cycling Weather Gear',
   slug: 'cycling-weather-gear',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'cyclingweathergear',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
