@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { courseOf, northbound, rideAdvice, through } from './support';
+import { layOutRide } from '../src';
+import { courseOf, hill, northbound, rideAdvice, through } from './support';
 
-const hill = (...corners) => courseOf(northbound(corners.at(-1)[0], through(...corners)));
 const PASS = hill([0, 400], [12, 1300], [24, 400]);
 const kmh = ({ from, to, fromTime, toTime }) =>
   ((to.km - from.km) * 3_600_000) / (toTime - fromTime);
@@ -27,6 +27,19 @@ describe('the length of the ride', () => {
       expect(advice.caution('longer-than-planned').message).toContain('10:39, not 09:58');
       expect(advice.outlook.offTimetable).toBe(true);
     }
+  });
+
+  test('is worth a caution from 5 minutes more', () => {
+    const layout = layOutRide(hill([0, 400], [8.4, 400]));
+    const kinds = (hillFactor) => rideAdvice({ layout: { ...layout, hillFactor } }).kinds;
+    expect([kinds(24 / 20), kinds(25 / 20)]).toEqual([[], ['longer-than-planned']]);
+  });
+
+  test('is off the timetable past 15 minutes more', () => {
+    const layout = layOutRide(hill([0, 400], [25, 400]));
+    const isOff = (hillFactor) =>
+      rideAdvice({ layout: { ...layout, hillFactor } }).outlook.offTimetable;
+    expect([isOff(75 / 60), isOff(76 / 60)]).toEqual([false, true]);
   });
 
   test('is believed when the rider chose it', () => {
@@ -61,6 +74,7 @@ test('a climb is read at its own speed, and a descent at its top, at 50 km/h wit
   const { feel } = advice.item('jacket').cause;
   expect(feel).toMatchObject({ airSpeedKmh: 50, effortBonusC: 0, effectiveC: 1.4 });
   expect(feel.km).toBeCloseTo(12, 0);
+  expect([advice.outlook.descentC, rideAdvice().outlook.descentC]).toEqual([1.4, undefined]);
 });
 
 test('one summit has one time', () => {

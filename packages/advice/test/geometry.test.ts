@@ -6,6 +6,7 @@ import {
   distanceKm,
   hillFactorOf,
   hillyDurationMin,
+  isLoop,
   joinedCourse,
   layOutRide,
   nearestOnCourse,
@@ -14,7 +15,16 @@ import {
 } from '../src';
 import { longDescents } from '../src/geometry/descents';
 import { weatherAt } from '../src/readings/interpolate';
-import { CALM, courseOf, KM_PER_DEGREE, northbound, rideAdvice, through, trackOf } from './support';
+import {
+  CALM,
+  courseOf,
+  hill,
+  KM_PER_DEGREE,
+  northbound,
+  rideAdvice,
+  through,
+  trackOf,
+} from './support';
 
 const north = (km) => 47 + km / KM_PER_DEGREE;
 const endsOf = (km) => rideAdvice({ km }).segments.map(({ endKm }) => endKm);
@@ -67,6 +77,14 @@ describe('segments', () => {
       [north(-0.5), 8],
     ]);
     expect(rideAdvice({ course }).segments[0].bearingDeg).toBe(0);
+  });
+
+  test('that loop point at their farthest place, and others at their end', () => {
+    const bearingVia = (...corners) =>
+      layOutRide(courseOf(corners.map(([x, y]) => [y / KM_PER_DEGREE, 8 + x / KM_PER_DEGREE])))
+        .waypoints[1].bearingDeg;
+    expect(bearingVia([0, 0], [1, 0], [1, 1], [0, 1])).toBe(45);
+    expect(bearingVia([0, 0], [3, 0], [2, 0.35])).toBeCloseTo(80, 0);
   });
 
   test('cross the date line the short way', () => {
@@ -168,7 +186,6 @@ describe('weather', () => {
 });
 
 describe('hills', () => {
-  const hill = (...corners) => courseOf(northbound(corners.at(-1)[0], through(...corners)));
   const descentsOf = (...corners) =>
     longDescents(hill(...corners)).map(({ topKm, bottomKm }) => [topKm, bottomKm].map(Math.round));
   const noisy = (km) => 3 * Math.sin(km * 977) + 2 * Math.sin(km * 311);
@@ -183,6 +200,18 @@ describe('hills', () => {
   test('a steep drop is found inside a long gentle one, and a bump does not split it', () => {
     expect(descentsOf([0, 1200], [20, 1000], [23, 750], [43, 550])).toEqual([[20, 23]]);
     expect(descentsOf([0, 900], [2, 750], [2.3, 765], [4, 620])).toEqual([[0, 4]]);
+  });
+
+  test('a climb of over 30 m parts two descents, and so does a long level', () => {
+    expect(descentsOf([0, 1000], [3, 750], [4, 790], [7, 540])).toEqual([
+      [0, 3],
+      [4, 7],
+    ]);
+    expect(descentsOf([0, 1500], [3, 1250], [23, 1240], [27, 840], [47, 830], [50, 580])).toEqual([
+      [0, 3],
+      [23, 27],
+      [47, 50],
+    ]);
   });
 
   test('of hundreds of descents, the 100 deepest are read', () => {
@@ -229,6 +258,12 @@ describe('start from here', () => {
       }
       expect(Math.abs(waypoints[0].bearingDeg - bearing)).toBeLessThan(20);
     }
+  });
+
+  test('a loop’s ends are within 500 m, and a tenth of its length', () => {
+    const loops = (km, gapKm) => isLoop(courseOf([0, km, gapKm].map((along) => [north(along), 8])));
+    expect([loops(10, 0.49), loops(10, 0.51)]).toEqual([true, false]);
+    expect([loops(1, 0.17), loops(1, 0.19)]).toEqual([true, false]);
   });
 
   test('another route is ridden from its nearest point to its end', () => {

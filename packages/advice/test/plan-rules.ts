@@ -133,6 +133,7 @@ function stopsOn(advice, index) {
   return [...new Set(own.map(({ at }) => Date.parse(at)))];
 }
 
+const isColdRain = ({ precipProbPct, tempC }) => precipProbPct >= 40 && tempC < 15;
 const allowedStops = ({ ridingMin }) => Math.ceil(ridingMin / 120);
 
 export const PLAN_RULES = {
@@ -141,9 +142,19 @@ export const PLAN_RULES = {
     const isWarmDay = advice
       .read()
       .some(({ readings, samples }) => [...readings, ...samples].some((r) => r.effectiveC >= 20));
-    return ridden(advice).flatMap(({ first, last, leg, worn }) =>
+    const bonusC = { easy: 0, moderate: 3, hard: 6 }[advice.ride.effort];
+    const onceWarm = (reading) => {
+      const effectiveC = Math.round((reading.effectiveC + bonusC) * 10) / 10;
+      return { ...reading, effectiveC, motion: { ground: 'plain' } };
+    };
+    return ridden(advice).flatMap(({ first, last, leg, worn, pauseMin }) =>
       [first, last]
-        .filter(({ time }) => time <= leg.finishAt - 15 * MINUTE || time === leg.startAt)
+        .filter(
+          ({ time }) =>
+            time <= leg.finishAt - 15 * MINUTE ||
+            time === (pauseMin > 0 ? first.time : leg.startAt),
+        )
+        .flatMap((one) => (one.motion.ground === 'setting-off' ? [one, onceWarm(one)] : one))
         .flatMap((reading) =>
           askedAt(reading, isWarmDay)
             .filter((options) => options.every(owns) && !options.some((item) => worn.has(item)))
@@ -210,7 +221,7 @@ export const PLAN_RULES = {
         high >= 20 &&
         SHELLS.some(owns) &&
         taken.includes('base-layer') &&
-        !(legs.length > 1 && advice.item('base-layer').cause.kind === 'wet-cold') &&
+        !(legs.length > 1 && legs.some(({ readings }) => readings.some(isColdRain))) &&
         'base layer',
       taken.includes('knee-warmers') && taken.includes('leg-warmers') && 'both warmers',
       owns('vest') &&
@@ -234,7 +245,8 @@ export const PLAN_RULES = {
         shells.includes(item) &&
         remarks.some(({ kind }) => ['one-shell', 'substitute'].includes(kind)),
     );
-    const wornTogether = shells.includes('vest') && shells.includes('rain-jacket');
+    const wornTogether =
+      shells.some((one) => one.endsWith('vest')) && shells.includes('rain-jacket');
     return [
       shells.length > 2 && `${shells}`,
       shells.length === 2 && !isExplained && !wornTogether && `no word on ${shells}`,

@@ -1,4 +1,4 @@
-import { DEFAULT_PREFERENCES, HOUR_MS } from '@cwg/contracts';
+import { DEFAULT_PREFERENCES, GARMENTS, HOUR_MS } from '@cwg/contracts';
 import {
   advise,
   BETTER_START_REACH_MS,
@@ -58,6 +58,26 @@ export const through =
   };
 
 export const courseOf = (...pieces) => surveyTrack(trackOf(...pieces)).course;
+
+/** A road due north through each [km, height]. */
+export const hill = (...corners) => courseOf(northbound(corners.at(-1)[0], through(...corners)));
+
+export const PASS = hill([0, 400], [12, 1300], [24, 400], [40, 400]);
+export const TWO_PASSES = hill(
+  [0, 400],
+  [10, 1100],
+  [20, 400],
+  [35, 400],
+  [50, 1700],
+  [65, 400],
+  [80, 400],
+);
+export const DOWNHILL_START = hill([0, 1200], [1, 1200], [11, 400], [40, 400]);
+
+/** A rider who owns everything else. */
+export const without = (...gone) => ({
+  ownedItems: GARMENTS.filter((item) => !gone.includes(item)),
+});
 
 export const isRoadside = ({ ifRain, forRain, forDescent, landmark, rideHome, km }) =>
   !ifRain && !forRain && !forDescent && landmark !== 'pause' && !(rideHome && km === 0);

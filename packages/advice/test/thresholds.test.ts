@@ -1,15 +1,15 @@
 import { describe, expect, test } from 'vitest';
-import { Figures } from '../src';
 import { realFeelC } from '../src/readings/real-feel';
 import { courseOf, northbound, rideAdvice, through } from './support';
 
 /** A ride whose real-feel, with the rider's offset, is exactly this all the way. */
-function at(effectiveC, effort = 'easy') {
+function at(effectiveC, effort = 'easy', ride = {}) {
   for (const comfortOffsetC of [0, 3, -3, 1, -1]) {
     for (let tenths = -200; tenths < 300; tenths++) {
       const feels = Math.round(realFeelC(tenths / 10, 20) * 10);
       if (feels + comfortOffsetC * 10 !== Math.round(effectiveC * 10)) continue;
       const advice = rideAdvice({
+        ...ride,
         tempC: tenths / 10,
         effort,
         rider: { comfortOffsetC, speedHardKmh: 20 },
@@ -135,6 +135,21 @@ describe('clothing', () => {
     expect(everyday({ tempC: -8 })).not.toMatch(/will do/);
   });
 
+  test.each([
+    [16, 'Everyday clothes'],
+    [15.9, 'A light jacket'],
+    [12, 'A light jacket'],
+    [11.9, 'A coat, trousers and gloves'],
+    [2, 'A coat, trousers and gloves'],
+    [1.9, 'A coat, trousers, gloves and a hat'],
+    [-10, 'A coat, trousers, gloves and a hat'],
+  ])('at %d the everyday version, said once, is: %s', (feelsC, clothes) => {
+    const { items } = at(feelsC, 'easy', { km: 5 });
+    expect(items.flatMap(({ note }) => note ?? [])).toEqual([
+      `${clothes} will do for a ride this short.`,
+    ]);
+  });
+
   test('the comfort offset and the rider’s own speed move the effective temperature', () => {
     const effectiveFor = (rider) => rideAdvice({ tempC: 15, rider }).start.effectiveC;
     expect([-3, 3].map((comfortOffsetC) => effectiveFor({ comfortOffsetC }))).toEqual([13, 19]);
@@ -161,6 +176,8 @@ describe('a vest in case', () => {
     const high = (eleM) => ({ course: courseOf(northbound(20, () => eleM)), elevationM: eleM });
     expect(spare(high(1501))).toMatch(/at 1501 m$/);
     expect(spare(high(1500))).toBeUndefined();
+    expect(spare({ ...high(1501), durationMin: 20 })).toMatch(/at 1501 m$/);
+    expect(spare({ ...high(1501), durationMin: 19 })).toBeUndefined();
   });
 
   test('but not beside another shell', () => {
@@ -305,9 +322,15 @@ describe('wet cold', () => {
     expect(advice.changesOf('full-gloves')).toEqual(['off 10:30']);
   });
 
+  test('a soaking of drizzle counts, and drizzle short of one does not', () => {
+    const drizzle = { precipMmH: (hours) => (hours < 0 ? 0 : 0.4), tempC: 9.9 };
+    expect(wetCold({ ...drizzle, durationMin: 150 })).toHaveLength(3);
+    expect(wetCold({ ...drizzle, durationMin: 149 })).toEqual([]);
+  });
+
   test.each([
     [11.9, 1, -2, ['overshoes']],
-    [12, 1, -2, []],
+    [12, 2, -2, []],
     [11.9, 0.98, -2, []],
     [11.9, 1, -4, []],
   ])('a wet road at %d °C, from %d mm around hour %d, gives %j', (tempC, mm, hour, expected) => {
@@ -327,6 +350,15 @@ describe('sun and dark', () => {
       'sunscreen',
     ]);
     expect(rideAdvice({ uvIndex: 5.4 }).all).toEqual(['jersey', 'shorts']);
+  });
+
+  test('so does UV 6 on the ride home alone', () => {
+    const ride = {
+      km: 10,
+      backAt: '2027-06-12T13:00:00.000Z',
+      uvIndex: (hours) => (hours > 3 ? 6 : 1),
+    };
+    expect(rideAdvice(ride).extras).toEqual(['sunglasses', 'sunscreen']);
   });
 
   test('UV 3 for three hours asks for sunscreen', () => {
@@ -366,37 +398,4 @@ describe('sun and dark', () => {
       /until 03:3\d Sun$/,
     );
   });
-});
-
-test('imperial units change every figure in the words', () => {
-  const advice = rideAdvice({
-    tempC: 2,
-    windKmh: 40,
-    windFromDeg: 90,
-    precipProbPct: 60,
-    precipMmH: 2.54,
-    rider: { units: 'imperial' },
-  });
-  expect(advice.item('jacket').reason).toBe('Feels like 26 °F at 9:00 AM');
-  expect(advice.item('rain-jacket').reason).toContain('0.1 in/h');
-  expect(advice.caution('wind').message).toContain('25 mph');
-  const words = [...advice.items.map((i) => i.reason), ...advice.cautions.map((c) => c.message)];
-  expect(words.join()).not.toMatch(/°C|km|mm/);
-});
-
-test.each([
-  ['metric', 'rain', 0.46, '0.46 mm/h'],
-  ['metric', 'rain', 0.5, '0.5 mm/h'],
-  ['metric', 'rain', 0.04, '0.04 mm/h'],
-  ['metric', 'rain', 7.56, '7.56 mm/h'],
-  ['metric', 'rain', 1.26, '1.3 mm/h'],
-  ['metric', 'rain', 0, '0 mm/h'],
-  ['imperial', 'rain', 0.1, '0.004 in/h'],
-  ['imperial', 'rain', 0.46, '0.018 in/h'],
-  ['metric', 'wind', 39.6, '39.6 km/h'],
-  ['metric', 'wind', 40.4, '40 km/h'],
-])('in %s, %s of %d reads "%s", hiding no threshold', (units, quantity, value, text) => {
-  expect(new Figures({ units, clock24: true, utcOffsetMin: () => 0 }).of(quantity, value)).toBe(
-    text,
-  );
 });

@@ -1,6 +1,6 @@
-import { GARMENTS } from '@cwg/contracts';
 import { describe, expect, test } from 'vitest';
-import { courseOf, northbound, rideAdvice, through } from './support';
+import { betterStart, hoursRidden } from '../src';
+import { hill, rideAdvice, through, without } from './support';
 
 const at = (time) => `2027-06-12T${time}:00.000Z`;
 const clock = (instant) => instant.slice(11, 16);
@@ -49,6 +49,34 @@ describe('a planned stop', () => {
       [30, 3],
     ]);
   });
+
+  test('takes the effort from exactly the first 10 minutes', () => {
+    const bonusAt25 = (km) =>
+      rideAdvice({ durationMin: 200, pauses: [{ km, minutes: 20 }] })
+        .read()[0]
+        .readings.find((reading) => reading.km === 25).motion.effortBonusC;
+    expect([bonusAt25(22.55), bonusAt25(22.5)]).toEqual([0, 3]);
+  });
+
+  test('is read at its own height, with the weather of the nearer segment end', () => {
+    const { readings } = rideAdvice({
+      course: hill([0, 400], [20, 1400]),
+      tempC: (_, km) => (km < 12 ? 20 : 10),
+      pauses: [14, 12].map((km) => ({ km, minutes: 5 })),
+    }).read()[0];
+    const airAt = (km) => readings.find((reading) => reading.km === km).tempC;
+    expect(airAt(12)).toBe(16.1);
+    expect(airAt(14)).toBeCloseTo(5.45, 0);
+  });
+
+  test.each([43, 47])(
+    'near home, at km %d, takes nothing off that the cold still asks for',
+    (km) => {
+      const advice = rideAdvice({ tempC: through([0, 10], [1, 1]), pauses: [{ km, minutes: 30 }] });
+      expect(advice.taken).toEqual(expect.arrayContaining(['base-layer', 'cap', 'neck-warmer']));
+      expect(advice.changes.filter((c) => c.km === km && c.action === 'off')).toEqual([]);
+    },
+  );
 
   test('is not worth carrying a jacket or leg cover for', () => {
     const cafe = { effort: 'hard', pauses: [{ km: 22, minutes: 30 }] };
@@ -108,12 +136,11 @@ describe('a planned stop', () => {
   });
 
   test('is somewhere to take off what cannot change by the road', () => {
-    const ownedItems = GARMENTS.filter((item) => item !== 'leg-warmers');
     const advice = rideAdvice({
       km: 80,
       tempC: through([1, 4], [4, 24]),
       pauses: [{ km: 25, minutes: 180 }],
-      rider: { ownedItems },
+      rider: without('leg-warmers'),
     });
     expect(['tights', 'base-layer', 'shorts'].flatMap(advice.changesOf)).toEqual([
       'off 13:00',
@@ -121,6 +148,14 @@ describe('a planned stop', () => {
       'on 13:00',
     ]);
     expect(advice.takeBag).toBe(true);
+  });
+
+  test('must last 20 minutes for that', () => {
+    const baseLayer = (minutes) =>
+      rideAdvice({ tempC: (_, km) => (km < 12 ? 3 : 24), pauses: [{ km: 25, minutes }] }).changesOf(
+        'base-layer',
+      );
+    expect([baseLayer(19), baseLayer(20)]).toEqual([[], ['off 10:20']]);
   });
 
   test('through the whole night needs no lights', () => {
@@ -151,6 +186,11 @@ describe('the ride home', () => {
       expect(advice.item(item)).toMatchObject({ packOnly: true, rideHome: true });
       expect(advice.changesOf(item)).toEqual(['on 19:30']);
     }
+  });
+
+  test('needs weather to its end', () => {
+    const { from, to } = hoursRidden(rideAdvice(commute).ride.legs);
+    expect([from, to]).toEqual([at('09:00'), at('21:00')].map(Date.parse));
   });
 
   test('goes the other way, and has cautions of its own', () => {
@@ -186,7 +226,7 @@ describe('the ride home', () => {
   });
 
   test('takes longer uphill, at the pace that the rider chose', () => {
-    const course = courseOf(northbound(10, through([0, 700], [10, 400])));
+    const course = hill([0, 700], [10, 400]);
     const [out, home] = rideAdvice({ course, durationMin: 20, backAt: at('17:00') }).ride.legs;
     expect(home.ridingMin / out.ridingMin).toBeGreaterThan(2);
   });
@@ -212,6 +252,18 @@ describe('a better start', () => {
   test('is not in the past', () => {
     expect(rideAdvice({ ...rainBetween(1, 9), now: at('07:40') }).better()).toBe('07:45 rain');
     expect(rideAdvice({ ...rainBetween(1, 9), now: at('07:46') }).better()).toBeUndefined();
+  });
+
+  test('is neither past the horizon nor past the weather', () => {
+    const week = { ...rainBetween(-9, 1), now: '2027-06-05T10:00:00.000Z' };
+    expect(rideAdvice(week).better()).toBeUndefined();
+    const { ride, drawbacks, forecasts } = rideAdvice(rainBetween(-9, 2));
+    expect(betterStart(ride, drawbacks, forecasts[0], Date.parse(at('05:00')))).toBeUndefined();
+  });
+
+  test('promises only less rain where a drizzle stays', () => {
+    const easing = { km: 25, precipProbPct: 80, precipMmH: (hours) => (hours <= 0 ? 2 : 0.1) };
+    expect(rideAdvice(easing).better()).toBe('10:00 rain-gear');
   });
 
   test('avoids a caution', () => {

@@ -15,6 +15,7 @@ export interface Substitute {
 export const SUBSTITUTES: Partial<Record<Garment, readonly Substitute[]>> = {
   jacket: [
     { garments: ['rain-jacket', 'vest'], fit: 'equal' },
+    { garments: ['rain-jacket', 'packable-vest'], fit: 'colder' },
     { garments: ['rain-jacket'], fit: 'colder' },
     { garments: ['vest'], fit: 'colder' },
     { garments: ['packable-vest'], fit: 'colder', poor: true },

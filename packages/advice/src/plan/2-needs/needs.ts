@@ -1,5 +1,6 @@
 import type { Garment } from '@cwg/contracts';
 import { TRAITS } from '../../garments/traits';
+import { coldest } from '../../readings/extremes';
 import type { CoreItem, CoreList } from '../1-core-list/core-list';
 import { ever, whenOn, type Day } from '../day';
 import { inCaseNeeds } from './in-case';
@@ -12,6 +13,11 @@ import { wetColdNeeds } from './wet-cold';
 
 const RULES = [warmthNeeds, rainShellNeeds, wetColdNeeds, inCaseNeeds, sunAndDarkNeeds];
 
+/** Whether a core item, or what is practical in its place, may wait in a pocket. */
+function mayWait(day: Day, garment: Garment, swaps: Swaps): boolean {
+  return (TRAITS[garment].pocket || !!swaps[garment]) && !isSteady(day.legs[0]!);
+}
+
 /** Whether the ride clock has a use for a core item, or for what is practical in its place. */
 function isInUse(
   day: Day,
@@ -21,21 +27,31 @@ function isInUse(
 ): boolean {
   if (cause.kind !== 'cold')
     return own.some((need) => need.cause.kind === cause.kind || need.cause.kind === 'drizzle');
-  const comesOut = (TRAITS[garment].pocket || !!swaps[garment]) && !isSteady(day.legs[0]!);
+  const comesOut = mayWait(day, garment, swaps);
   return own.some(
     ({ role, when, cause: { kind } }) =>
       ever(when) && ((role === 'layer' && kind === 'cold') || (role === 'descent' && comesOut)),
   );
 }
 
-/** A core item that the plan has no use for is wanted where its own reading put it. */
+/**
+ * A core item that the plan has no use for goes on for a descent, if that is the coldest part of the
+ * ride: its own reading may be halfway up a climb. Otherwise it is wanted where that reading put it.
+ */
 function coreNeed(day: Day, item: CoreItem, needs: readonly Need[], swaps: Swaps): Need[] {
   const { garment, reading } = item;
   const own = needs.filter(({ asked, leg }) => asked === garment && leg === 0);
   if (isInUse(day, item, own, swaps)) return [];
 
   // In the last minutes the plan has a reading for it, though that asks for nothing new.
-  const { cause } = own.find((need) => need.cause.kind === 'cold' && need.role === 'layer') ?? item;
+  const late = own.find((need) => need.cause.kind === 'cold' && need.role === 'layer');
+  const { cause } = late ?? item;
+  const chill = coldest(day.legs[0]!.readings);
+  const isForDescent = !late && cause.kind === 'cold' && chill.motion.ground === 'descent';
+  if (isForDescent && mayWait(day, garment, swaps)) {
+    const when = whenOn(day, 0, ({ first, last }) => first === chill || last === chill);
+    return [needFor(garment, { role: 'descent', leg: 0, when, cause })];
+  }
   const there = day.stretches.find(({ last }) => last.km >= reading.km);
   const allTheWay = cause.kind === 'cold' && isSteady(day.legs[0]!);
   const when = whenOn(day, 0, (stretch) => allTheWay || stretch === there);

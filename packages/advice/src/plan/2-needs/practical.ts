@@ -45,14 +45,20 @@ export function practicalSwaps(day: Day, core: CoreList, owned: ReadonlySet<Garm
   };
 }
 
-function swapped(day: Day, need: Need, swaps: Swaps): Need[] {
+/** The rain jacket does the base layer's job only if each leg with a cold soaking also gets warm. */
+function staysSoaked(day: Day, needs: readonly Need[]): boolean {
+  return needs.some(
+    ({ garment, cause, leg }) =>
+      garment === 'base-layer' &&
+      cause.kind === 'wet-cold' &&
+      warmest(workingReadings(day, leg)).effectiveC < NO_BASE_LAYER.reachingC,
+  );
+}
+
+function swapped(need: Need, swaps: Swaps, soaked: boolean): Need[] {
   const swap = (isFromPocket(need) && FROM_A_POCKET[need.garment]) || swaps[need.garment];
   if (!swap) return isFromPocket(need) && !TRAITS[need.garment].pocket ? [] : [need];
-  if (need.cause.kind === 'wet-cold') {
-    // The rain jacket does the base layer's job only where the soaked leg itself gets warm.
-    const { effectiveC } = warmest(workingReadings(day, need.leg));
-    return effectiveC >= NO_BASE_LAYER.reachingC ? [] : [need];
-  }
+  if (need.cause.kind === 'wet-cold') return soaked ? [need] : [];
   return [{ ...need, garment: swap, part: TRAITS[swap].part }];
 }
 
@@ -97,7 +103,8 @@ export function madePractical(
   core: CoreList,
   owned: ReadonlySet<Garment>,
 ): Need[] {
-  const removable = withLightRestarts(needs).flatMap((need) => swapped(day, need, swaps));
+  const soaked = staysSoaked(day, needs);
+  const removable = withLightRestarts(needs).flatMap((need) => swapped(need, swaps, soaked));
   const duties = doubleDuties(day, removable, core, owned);
   return removable.map((need) => {
     const garment = duties[need.garment];

@@ -4,6 +4,7 @@ import type { Part } from '../../garments/traits';
 import { coldest, lowest } from '../../readings/extremes';
 import { pedalling, type LegReadings } from '../../readings/leg-readings';
 import { feelOf, type Reading } from '../../readings/reading';
+import { round } from '../../round';
 import { FOUNDATIONS, swings } from '../1-core-list/core-list';
 import { descentKm, whenOn, type Day, type When } from '../day';
 import { needFor, type Need, type Role } from './need';
@@ -59,10 +60,25 @@ export function whereItChills(day: Day, part: Part, descents: When): When {
   return descents.map((holds, index) => holds && descentKm(day, index) >= LONG_DESCENT_KM);
 }
 
+/**
+ * What the layers answer to at each reading off the descents. Setting off cold, that is how it
+ * will feel once warm, since the first minutes are met from a pocket.
+ */
+function onceWarm(leg: LegReadings): Map<Reading, Reading> {
+  const { effortBonusC } = leg.samples[0]!.motion;
+  const felt = new Map(pedalling(leg).map((reading) => [reading, reading]));
+  for (const reading of leg.readings) {
+    if (reading.motion.ground !== 'setting-off') continue;
+    const effectiveC = round(reading.effectiveC + effortBonusC, 1);
+    felt.set(reading, { ...reading, effectiveC, motion: { ...reading.motion, effortBonusC } });
+  }
+  return felt;
+}
+
 /** What the cold asks for on one leg: while pedalling, on setting off cold, and on descents. */
 export function warmthNeeds(day: Day, leg: number): Need[] {
   const legReadings = day.legs[leg]!;
-  const { readings } = legReadings;
+  const { readings, departures } = legReadings;
   const allTheWay = whenOn(day, leg, () => true);
   const wherever =
     (counts: (reading: Reading) => boolean) =>
@@ -79,12 +95,17 @@ export function warmthNeeds(day: Day, leg: number): Need[] {
 
   const warmedUp = pedalling(legReadings);
   const lastCall = legReadings.leg.finishAt - QUIET_ENDS_MIN * MINUTE_MS;
-  const inTime = new Set(warmedUp.filter(({ time }, index) => index === 0 || time <= lastCall));
-  const layers = layersFor(
-    warmedUp,
-    'layer',
-    leg,
-    isSteady(legReadings) ? () => allTheWay : wherever((reading) => inTime.has(reading)),
+  const felt = onceWarm(legReadings);
+  // Setting off always counts, or a stop near home would undress the rider for the rest.
+  const inTime = wherever(
+    (reading) =>
+      reading.time <= lastCall ||
+      reading === warmedUp[0] ||
+      departures.some(({ time }) => time === reading.time),
+  );
+  const steady = isSteady(legReadings);
+  const layers = layersFor([...felt.values()], 'layer', leg, (isAsking) =>
+    steady ? allTheWay : inTime((reading) => felt.has(reading) && isAsking(felt.get(reading)!)),
   );
   const foundations = FOUNDATIONS.map(([garment, warmer]) => {
     const fromC = limitOf(warmer);

@@ -173,11 +173,17 @@ export function listItems(listing: Listing): { items: PlannedItem[]; missing: Ga
     const cover = covers.find((one) => one.garment === garment);
     return cover?.job && owned.has(garment) ? coveredItem(cover, listing) : [];
   });
+  const short = [
+    ...outfit.unmet,
+    ...outfit.jobs.filter(({ way }) => way.poor).map(({ need }) => need),
+  ];
+  // A descent asks for nothing that a layer should give, so it goes short when that layer does.
+  const descents = needs.filter(
+    ({ role, garment }) => role === 'descent' && short.some((need) => need.garment === garment),
+  );
   const lacking = [
     ...covers.filter(({ garment, job }) => core.has(garment) && (!job || job.way.poor)),
-    ...[...outfit.unmet, ...outfit.jobs.filter(({ way }) => way.poor).map(({ need }) => need)]
-      .filter(isVital)
-      .map(({ asked }) => ({ garment: asked })),
+    ...[...short, ...descents].filter(isVital).map(({ asked }) => ({ garment: asked })),
   ].map(({ garment }) => garment);
   return { items, missing: GARMENTS.filter((one) => lacking.includes(one) && !owned.has(one)) };
 }
