@@ -1,4 +1,5 @@
 import type { RouteNotice } from '@cwg/contracts';
+import { isOutage } from '../database/outage';
 import type { Database } from '../database/schema';
 import { GEOMETRY_VERSION, measureStoredRoute, type RouteGeometry } from './route-geometry';
 import { replaceGeometry } from './route-store';
@@ -45,6 +46,21 @@ function withImportNotice(geometry: RouteGeometry, { notices }: Stored): RouteGe
   return { ...geometry, notices: [...kept, ...geometry.notices.filter((n) => !isOfImport(n))] };
 }
 
+function storeIfUnchanged(
+  db: Database,
+  id: string,
+  before: Stored,
+  geometry: RouteGeometry,
+): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    // Locked, then read again: a sync, a deletion or another server may have come in between.
+    await trx.updateTable('routes').set({ id }).where('id', '=', id).execute();
+    const stored = await storedFor(trx, id);
+    if (stored?.course !== before.course || !isOutdated(stored)) return;
+    await replaceGeometry(trx, id, withImportNotice(geometry, stored));
+  });
+}
+
 /**
  * This server's geometry for a route that another version measured, from its points. It replaces an
  * older one, and never a newer. Nothing when the route is gone, or is this version's by now.
@@ -56,12 +72,9 @@ export function rebuildRoute(db: Database, id: string): Promise<RouteGeometry | 
     const measured = await measureAgain(db, id);
     if (!measured || !isOutdated(before)) return measured;
 
-    await db.transaction().execute(async (trx) => {
-      // Locked, then read again: a sync, a deletion or another server may have come in between.
-      await trx.updateTable('routes').set({ id }).where('id', '=', id).execute();
-      const stored = await storedFor(trx, id);
-      if (stored?.course !== before.course || !isOutdated(stored)) return;
-      await replaceGeometry(trx, id, withImportNotice(measured, stored));
+    await storeIfUnchanged(db, id, before, measured).catch((error: Error) => {
+      // On a full disk, the read that met this route must still be answered.
+      if (!isOutage(error)) throw error;
     });
     return measured;
   });
