@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { originCautions } from '../src';
 import { heatIndexC } from '../src/readings/heat-index';
-import { courseOf, hill, northbound, rideAdvice, START, through } from './support';
+import { courseOf, hill, KM_PER_DEGREE, northbound, rideAdvice, START, through } from './support';
 
 const RAIN = { precipProbPct: 80, precipMmH: 2 };
 const frostUntil = (hour, tempC) => ({ km: 1, tempC: (hours) => (hours === hour ? 0 : tempC) });
@@ -117,6 +117,17 @@ test('a crosswind and a headwind are taken against the road’s own bearing', ()
   const from = (windFromDeg) => rideAdvice({ course, windKmh: 35, windFromDeg });
   expect([from(45).kinds, from(135).kinds]).toEqual([[], ['crosswind']]);
   expect(from(45).start.headwindKmh).toBe(35);
+});
+
+test('a crosswind counts on any part of a segment that turns back', () => {
+  const corners = [
+    [0, 0],
+    [0, 2],
+    [1, 2],
+    [1, 0],
+  ];
+  const course = courseOf(corners.map(([x, y]) => [y / KM_PER_DEGREE, 8 + x / KM_PER_DEGREE, 400]));
+  expect(rideAdvice({ course, windKmh: 35 }).kinds).toEqual(['crosswind']);
 });
 
 describe('ice', () => {

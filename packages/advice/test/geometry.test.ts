@@ -176,6 +176,16 @@ describe('weather', () => {
     expect(() => advise(ride, forecasts)).toThrow(WeatherGap);
   });
 
+  test('has gusts and humidity only where the source does', () => {
+    const { gustKmh, humidityPct } = rideAdvice({ windKmh: 20, humidityPct: null }).start;
+    expect([gustKmh, humidityPct]).toEqual([undefined, null]);
+  });
+
+  test('is read at the height between two far-apart points', () => {
+    const piece = [0, 10].map((km) => ({ km, lat: north(km), lon: 8, eleM: 400 + 20 * km }));
+    expect(layOutRide({ pieces: [piece] }).waypoints[1].eleM).toBe(500);
+  });
+
   test('is corrected to the route’s height only when both heights are known', () => {
     const high = courseOf(northbound(10, () => 1400));
     expect(rideAdvice({ course: high, elevationM: 400 }).start.tempC).toBe(13.5);
@@ -264,6 +274,27 @@ describe('start from here', () => {
     const loops = (km, gapKm) => isLoop(courseOf([0, km, gapKm].map((along) => [north(along), 8])));
     expect([loops(10, 0.49), loops(10, 0.51)]).toEqual([true, false]);
     expect([loops(1, 0.17), loops(1, 0.19)]).toEqual([true, false]);
+  });
+
+  test('a descent through a loop’s own start stays whole', () => {
+    const heights = [800, 650, 650, 950, 800];
+    const small = SQUARE.map(([lat, lon], index) => [
+      47 + (lat - 47) / 5,
+      8 + (lon - 8) / 5,
+      heights[index],
+    ]);
+    expect(longDescents(courseOf(small))).toEqual([]);
+    expect(longDescents(joinedCourse(courseOf(small), 'forward', 3))).toHaveLength(1);
+  });
+
+  test('the nearest point of a slanting road is square to it', () => {
+    const road = courseOf([
+      [0, 8],
+      [0.1, 8.1],
+    ]);
+    const { km, awayKm } = nearestOnCourse(road, { lat: 0.02, lon: 8.08 });
+    expect(km).toBeCloseTo(0.05 * Math.SQRT2 * KM_PER_DEGREE, 2);
+    expect(awayKm).toBeCloseTo(0.03 * Math.SQRT2 * KM_PER_DEGREE, 2);
   });
 
   test('another route is ridden from its nearest point to its end', () => {

@@ -132,6 +132,9 @@ describe('clothing', () => {
     expect(everyday({ tempC: 9, durationMin: 20 })).toBeUndefined();
     expect(everyday({ tempC: 20 })).toMatch(/^Everyday clothes will do/);
     expect(everyday({ tempC: 16, precipProbPct: 40 })).toMatch(/^A raincoat will do/);
+    expect(everyday({ tempC: 9, precipProbPct: (_, km) => (km > 2 ? 40 : 0) })).toMatch(
+      /^A raincoat, trousers and gloves/,
+    );
     expect(everyday({ tempC: -8 })).not.toMatch(/will do/);
   });
 
@@ -248,6 +251,13 @@ describe('rain', () => {
     const dryFor = (km) =>
       rideAdvice({ precipProbPct: (_, at) => (at > 12 && at < 13 + km ? 0 : 80), precipMmH: 1 });
     expect([dryFor(10).outlook.showers.length, dryFor(10).changes.length]).toEqual([1, 0]);
+    const showersIn = (durationMin) =>
+      rideAdvice({
+        durationMin,
+        precipProbPct: (_, km) => (km > 12 && km < 23 ? 0 : 80),
+        precipMmH: 1,
+      }).outlook.showers.length;
+    expect([showersIn(149), showersIn(150)]).toEqual([1, 2]);
     expect(dryFor(15).outlook.showers).toHaveLength(2);
     expect(dryFor(20).changesOf('rain-jacket')).toEqual(['off 09:36', 'on 10:12']);
   });
@@ -320,6 +330,11 @@ describe('wet cold', () => {
     });
     expect(advice.changesOf('rain-jacket')).toEqual(['off 10:10']);
     expect(advice.changesOf('full-gloves')).toEqual(['off 10:30']);
+  });
+
+  test('a wet road goes by the air at the start', () => {
+    const ride = { precipProbPct: (hours) => (hours < 0 ? 90 : 0), precipMmH: 2 };
+    expect(wetCold({ ...ride, tempC: through([0, 12], [2, 11]) })).toEqual([]);
   });
 
   test('a soaking of drizzle counts, and drizzle short of one does not', () => {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { DOWNHILL_START, hill, rideAdvice, without } from './support';
+import { DOWNHILL_START, hill, PASS, rideAdvice, through, without } from './support';
 
 describe('the wardrobe', () => {
   test.each([
@@ -28,7 +28,6 @@ describe('the wardrobe', () => {
     [['light-gloves'], 11.9, 'light-gloves', ['full-gloves'], false],
     [['headband'], 9, 'headband', ['cap'], false],
     [['cap'], 2, 'cap', ['headband'], true],
-    [['face-cover'], -5, 'face-cover', [], false],
     [['warm-socks'], 8.4, 'warm-socks', ['overshoes'], false],
     [['knee-warmers'], 11, 'knee-warmers', ['leg-warmers'], false],
   ])('without %j at %d °C, %s gives way to %j', (lacking, tempC, wanted, standIns, colder) => {
@@ -97,7 +96,29 @@ describe('the wardrobe', () => {
     expect(missing(20, 'vest', 'packable-vest', 'jacket', 'rain-jacket')).toEqual(['vest']);
   });
 
-  test('so is rain that only the ride home meets', () => {
+  test('a descent takes only substitutes that fit a pocket', () => {
+    const { taken } = rideAdvice({ course: PASS, tempC: 18, rider: without('leg-warmers') });
+    expect(taken).toContain('knee-warmers');
+    const warm = rideAdvice({ course: PASS, tempC: 24, rider: without('arm-warmers') });
+    expect(warm.taken).toEqual(['jacket', 'jersey', 'shorts']);
+  });
+
+  test('a rider who runs cold gets full gloves for light ones sooner', () => {
+    const rider = { ...without('light-gloves'), comfortOffsetC: -3 };
+    expect(rideAdvice({ tempC: 14.9, rider }).taken).toContain('full-gloves');
+  });
+
+  test('leg warmers are not the plan without shorts', () => {
+    const spring = { km: 110, tempC: through([0, 3], [4.5, 18]) };
+    expect(rideAdvice({ ...spring, rider: without('shorts') }).taken).not.toContain('leg-warmers');
+  });
+
+  test('a poor substitute for an extra is no caution', () => {
+    const chilly = rideAdvice({ tempC: 8.5, effort: 'hard', rider: without('full-gloves') });
+    expect([chilly.item('light-gloves').replaces, chilly.cautions]).toEqual(['full-gloves', []]);
+  });
+
+  test('with no shell, there is a caution for rain that only the ride home meets', () => {
     const advice = rideAdvice({
       backAt: '2027-06-12T15:00:00.000Z',
       precipProbPct: (hours) => (hours > 5 ? 80 : 0),

@@ -117,6 +117,17 @@ describe('a planned stop', () => {
     expect(advice.caution('ice').message).toMatch(/^Black ice is likely from 15:00,/);
   });
 
+  test('does not count rain from before the rider got there', () => {
+    const advice = rideAdvice({
+      km: 10,
+      tempC: through([0, 12], [1, 11]),
+      pauses: [{ km: 2, minutes: 5 }],
+      precipMmH: 3,
+      precipProbPct: (hours) => (hours < 0 ? 100 : 0),
+    });
+    expect(advice.all).not.toContain('overshoes');
+  });
+
   test('is no time in the dark', () => {
     const lights = rideAdvice({ start: at('18:45'), pauses: [{ km: 25, minutes: 600 }] }).item(
       'lights',
@@ -188,9 +199,12 @@ describe('the ride home', () => {
     }
   });
 
-  test('needs weather to its end', () => {
+  test('needs weather to its end, on the ride clock', () => {
     const { from, to } = hoursRidden(rideAdvice(commute).ride.legs);
     expect([from, to]).toEqual([at('09:00'), at('21:00')].map(Date.parse));
+    const uphill = rideAdvice({ course: hill([0, 1400], [10, 400]), backAt: at('17:00') });
+    expect(hoursRidden(uphill.ride.legs).to).toBe(Date.parse(at('19:00')));
+    expect(uphill.caution('longer-than-planned').rideHome).toBe(true);
   });
 
   test('goes the other way, and has cautions of its own', () => {
@@ -242,6 +256,10 @@ describe('a better start', () => {
   test('is the nearest that stays dry, later or earlier', () => {
     expect(rideAdvice(rainBetween(-9, 1)).better()).toBe('10:45 rain');
     expect(rideAdvice(rainBetween(1, 9)).better()).toBe('07:45 rain');
+  });
+
+  test('may be only a quarter of an hour away', () => {
+    expect(rideAdvice({ km: 25, windKmh: through([0, 41], [1, 10]) }).better()).toBe('09:15 wind');
   });
 
   test('is at most 3 hours away', () => {

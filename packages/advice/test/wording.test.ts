@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { Figures, garmentName, showersInWords, wordAdvice } from '../src';
-import { courseOf, northbound, rideAdvice, START, without } from './support';
+import { courseOf, hill, northbound, rideAdvice, START, without } from './support';
 
 const metric = new Figures({ units: 'metric', clock24: true, utcOffsetMin: () => 0 });
 const imperial = new Figures({ units: 'imperial', clock24: false, utcOffsetMin: () => 180 });
@@ -23,6 +23,7 @@ test('imperial units change every figure in the words', () => {
 
 test.each([
   ['metric', 'rain', 0.46, '0.46 mm/h'],
+  ['metric', 'rain', 2.46, '2.46 mm/h'],
   ['metric', 'rain', 0.5, '0.5 mm/h'],
   ['metric', 'rain', 0.04, '0.04 mm/h'],
   ['metric', 'rain', 7.56, '7.56 mm/h'],
@@ -88,6 +89,12 @@ test.each([
   [
     'Snow from 11:10, just after you finish: in case you run late',
     { tempC: 0, precipProbPct: later, precipMmH: 1 },
+  ],
+  ['Feels like 6 °C into the headwind at 09:00', { tempC: 10, windKmh: 15 }],
+  ['Feels like 6 °C at 09:00', { tempC: 10, windKmh: 14.9 }],
+  [
+    'Feels like 6 °C going downhill at 09:00',
+    { tempC: 10, elevationM: null, course: hill([0, 590], [5, 400]) },
   ],
   ['Mist or fog is likely from 09:00, so be seen', { humidityPct: 100 }],
   ['One more layer, for air of 5 °C', { tempC: 5, rider: without('base-layer') }],

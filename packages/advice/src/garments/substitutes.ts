@@ -62,7 +62,6 @@ export const SUBSTITUTES: Partial<Record<Garment, readonly Substitute[]>> = {
     { garments: ['neck-warmer'], fit: 'equal' },
   ],
   headband: [{ garments: ['cap'], fit: 'warmer' }],
-  'face-cover': [{ garments: ['neck-warmer'], fit: 'equal' }],
   'warm-socks': [{ garments: ['overshoes'], fit: 'warmer', belowC: 5 }],
   'rain-jacket': [
     { garments: ['packable-vest'], fit: 'wetter' },
