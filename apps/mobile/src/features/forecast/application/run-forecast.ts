@@ -13,6 +13,8 @@ import { plannedRides } from './planned-rides';
 
 /** After this, the same ride is a new question, which gets new weather. */
 const RETRY_WITHIN_MS = 10 * MINUTE_MS;
+/** Other calls wait this long, so that the advice is drawn first. */
+const ADVICE_DRAWN_MS = 300;
 
 /** The last question that got no forecast back. A retry of it must not spend a second unit. */
 const unanswered = riderStore({ question: '', key: '', askedAt: 0 });
@@ -33,7 +35,7 @@ export async function runForecast(request: ForecastRequest): Promise<Forecast | 
     unanswered.setState({ question: '' });
     forecastList.change((forecasts) => withItem(forecasts, forecast));
     // Home must be right even if the network goes before it is next shown.
-    setTimeout(() => refreshAll([me, plannedRides, routeList]));
+    setTimeout(() => refreshAll([me, plannedRides, routeList]), ADVICE_DRAWN_MS);
     return forecast;
   } catch (error) {
     if (asFailure(error).code !== 'quota_exceeded') throw error;
