@@ -195,12 +195,12 @@ test('a better start is one tap from being planned, and becomes the next ride', 
     effort: 'hard',
   });
   await account.open(`/forecast/${wet.id}`);
-  await rider.button('Leave at 10:45 and you stay dry').click();
-  await expect(page.getByLabel('Start time')).toHaveValue('10:45');
+  await rider.button('Leave at 11:00 and you stay dry').click();
+  await expect(page.getByLabel('Start time')).toHaveValue('11:00');
   await rider.forecast();
   await expect(rider.text(/· dry$/)).toBeVisible();
   await account.open();
-  await expect(rider.button(/Today, 10:45–12:09 · Hard/)).toBeVisible();
+  await expect(rider.button(/Today, 11:00–12:24 · Hard/)).toBeVisible();
 });
 
 test('the next ride gives way when it is removed, deleted, or loses its route', async ({

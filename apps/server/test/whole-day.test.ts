@@ -70,10 +70,10 @@ test('a better start is offered in words', async () => {
   const rider = await riderWithRoute(server);
   server.setWeather({ overrides: [{ to: at('06', '10:00'), precipProbPct: 100, precipMmH: 2 }] });
   expect((await rider.forecast()).body.betterStart).toMatchObject({
-    startAt: at('06', '09:45'),
-    message: 'Leave at 09:45 and you stay dry',
+    startAt: at('06', '10:00'),
+    message: 'Leave at 10:00 and you stay dry',
   });
-  const later = (await rider.forecast({ startAt: at('06', '09:45') })).body;
+  const later = (await rider.forecast({ startAt: at('06', '10:00') })).body;
   expect([later.betterStart, itemsOf(later).includes('rain-jacket')]).toEqual([undefined, false]);
 });
 

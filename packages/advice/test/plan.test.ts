@@ -32,6 +32,13 @@ describe('layers come and go', () => {
     expect(packed.map(({ item }) => item)).toEqual(['jacket', 'cap']);
   });
 
+  test('and a lighter one’s reason is from the time when it is worn', () => {
+    const front = rideAdvice({ km: 80, tempC: through([0, 14], [1, 14], [2, 4]) });
+    const off = front.changes.find(({ item }) => item === 'light-gloves');
+    expect(off.action).toBe('off');
+    expect(front.item('light-gloves').cause.feel.at).toBe(off.at);
+  });
+
   test('on a cooling evening the warmer things start in a pocket', () => {
     const advice = rideAdvice({ tempC: through([0, 17], [2, 6]) });
     expect(advice.pocketed).toEqual(

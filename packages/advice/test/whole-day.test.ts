@@ -23,6 +23,13 @@ describe('a planned stop', () => {
     expect([advice.ride.legs[0].durationMin, clock(advice.finishAt)]).toEqual([48, '10:33']);
   });
 
+  test('sees the rain end, at the time when the jacket comes off', () => {
+    const shower = { precipProbPct: through([0, 80], [1, 0]), precipMmH: 1 };
+    const advice = rideAdvice({ km: 20, ...shower, pauses: [{ km: 10, minutes: 30 }] });
+    expect(advice.changesOf('rain-jacket')).toEqual(['off 09:54']);
+    expect(advice.item('rain-jacket').reason).toMatch(/^Rain from 09:00 to 09:54/);
+  });
+
   test('gathers the changes, and does not count as a stop', () => {
     const warming = { km: 80, tempC: through([0, 9], [4, 20]) };
     expect(rideAdvice(warming).stopsKm).not.toEqual([]);
@@ -254,7 +261,7 @@ describe('a better start', () => {
   });
 
   test('is the nearest that stays dry, later or earlier', () => {
-    expect(rideAdvice(rainBetween(-9, 1)).better()).toBe('10:45 rain');
+    expect(rideAdvice(rainBetween(-9, 1)).better()).toBe('11:00 rain');
     expect(rideAdvice(rainBetween(1, 9)).better()).toBe('07:45 rain');
   });
 
@@ -263,7 +270,7 @@ describe('a better start', () => {
   });
 
   test('is at most 3 hours away', () => {
-    expect(rideAdvice(rainBetween(-9, 2)).better()).toBe('11:45 rain');
+    expect(rideAdvice(rainBetween(-9, 2)).better()).toBe('12:00 rain');
     expect(rideAdvice(rainBetween(-9, 3)).better()).toBeUndefined();
   });
 
@@ -284,6 +291,15 @@ describe('a better start', () => {
     expect(rideAdvice(easing).better()).toBe('10:00 rain-gear');
   });
 
+  test('says "dry" only of a ride whose own card will', () => {
+    const clearingTo = (pct) =>
+      rideAdvice({ km: 25, precipMmH: 2, precipProbPct: (hours) => (hours <= 0 ? 100 : pct) });
+    expect([clearingTo(19).better(), clearingTo(20).better()]).toEqual([
+      '10:00 rain',
+      '10:00 rain-gear',
+    ]);
+  });
+
   test('avoids a caution', () => {
     expect(rideAdvice({ km: 25, windKmh: through([0, 50], [2, 10]) }).better()).toBe('09:45 wind');
   });
@@ -302,11 +318,11 @@ describe('a better start', () => {
 
   test('is never a time at which the advice is not to ride', () => {
     const blowing = (windKmh) => rideAdvice({ ...rainBetween(-9, 1), windKmh }).better();
-    expect([blowing(59), blowing(60)]).toEqual(['10:45 rain', undefined]);
+    expect([blowing(59), blowing(60)]).toEqual(['11:00 rain', undefined]);
   });
 
   test('arrives before the ride home leaves', () => {
-    expect(rideAdvice({ ...rainBetween(-9, 1), backAt: at('12:00') }).better()).toBe('10:45 rain');
+    expect(rideAdvice({ ...rainBetween(-9, 1), backAt: at('12:00') }).better()).toBe('11:00 rain');
     expect(rideAdvice({ ...rainBetween(-9, 1), backAt: at('11:30') }).better()).toBeUndefined();
   });
 

@@ -2,9 +2,10 @@ import { HOUR_MS, MINUTE_MS, startTimeProblem, type Avoided, type Effort } from 
 import type { PointForecast } from '../hourly-weather';
 import { needsRainJacket } from '../plan/2-needs/rain-shells';
 import { darkMinutes } from '../readings/darkness';
+import { highest } from '../readings/extremes';
 import { WeatherGap } from '../readings/interpolate';
 import { readLeg, type LegReadings } from '../readings/leg-readings';
-import { isLikely } from '../readings/rain';
+import { isLikely, wetness } from '../readings/rain';
 import { delayed, type Ride } from '../ride';
 import { advisesAgainstRiding } from './cautions';
 import { weatherHazards } from './weather-hazards';
@@ -24,6 +25,8 @@ export interface Drawbacks {
   againstRiding: boolean;
   /** Light rain is not worth moving a ride for, but must not be brought on by moving it. */
   rains: boolean;
+  /** With not even a chance of rain, as the card will then say. */
+  dry: boolean;
   darkMin: number;
 }
 
@@ -31,10 +34,12 @@ export function drawbacksOf(leg: LegReadings, effort: Effort): Drawbacks {
   const hazards = weatherHazards(leg, effort);
   const avoidable = hazards.map(({ kind }) => kind as Avoided);
   if (needsRainJacket(leg)) avoidable.push('rain-gear');
+  const wettest = highest([...leg.readings, ...leg.samples], (one) => one.precipProbPct);
   return {
     avoidable,
     againstRiding: hazards.some(advisesAgainstRiding),
-    rains: leg.readings.some(isLikely) || leg.samples.some(isLikely),
+    rains: isLikely(wettest),
+    dry: wetness(wettest) === 'dry',
     darkMin: darkMinutes(leg.dark, leg.leg),
   };
 }
@@ -47,14 +52,14 @@ function gainOf(planned: Drawbacks, other: Drawbacks): Avoided | undefined {
   // An offer reads as leave to ride, so it never points at a gale or at black ice.
   if (bringsOn || other.againstRiding) return undefined;
   const avoided = planned.avoidable.filter((one) => !other.avoidable.includes(one));
-  const staysDry = avoided.includes('rain-gear') && !other.rains;
+  const staysDry = avoided.includes('rain-gear') && other.dry;
   return staysDry ? 'rain' : avoided[0];
 }
 
 /**
  * The nearest start that avoids a drawback and brings on none. The weather is hourly, so whole
- * hours are tried first, and then the quarters before the first that helps. `forecasts` answers
- * `weatherRequests(out, BETTER_START_REACH_MS)`.
+ * hours are tried first, and then the quarters before the first that helps, for one that helps as
+ * much. `forecasts` answers `weatherRequests(out, BETTER_START_REACH_MS)`.
  */
 export function betterStart(
   ride: Ride,
@@ -83,11 +88,12 @@ export function betterStart(
     const edges = [reach, Math.max(-reach, earliest)].filter(
       (delay, side) => side === 0 || -delay > reach - HOUR_MS,
     );
-    const ways = edges.filter((delay) => attempt(delay)).map(Math.sign);
-    for (let away = reach - HOUR_MS + STEP_MS; ways.length > 0 && away <= reach; away += STEP_MS) {
-      for (const way of ways) {
-        const found = attempt(way * away);
-        if (found) return found;
+    const helpful = edges.flatMap((delay) => attempt(delay) ?? []);
+    for (let away = reach - HOUR_MS + STEP_MS; away <= reach; away += STEP_MS) {
+      for (const edge of helpful) {
+        const delay = Math.sign(edge.startAt - out.startAt) * away;
+        const found = out.startAt + delay === edge.startAt ? edge : attempt(delay);
+        if (found?.avoids === edge.avoids) return found;
       }
     }
   }

@@ -120,10 +120,12 @@ export function totalOver(
   return round(total, 3);
 }
 
+export function isAtWork({ motion }: Reading): boolean {
+  return motion.ground !== 'descent' && motion.ground !== 'setting-off';
+}
+
 /** The readings with the rider at work. A ride that is all descent has only the samples. */
 export function pedalling({ readings, samples }: LegReadings): Reading[] {
-  const working = readings.filter(
-    ({ motion }) => motion.ground !== 'descent' && motion.ground !== 'setting-off',
-  );
+  const working = readings.filter(isAtWork);
   return working.length > 0 ? working : samples;
 }

@@ -9,8 +9,12 @@ import type { Reading } from './reading';
  * The readings that tell the story of the rain. While the ride keeps to the segments' ETAs they are
  * the segments' own, so that a wet segment has one time on every tab.
  */
-export function rainReadings({ samples, readings, offTimetable }: LegReadings): Reading[] {
-  return samples.some(isWet) && !(offTimetable && readings.some(isWet)) ? samples : readings;
+export function rainReadings(leg: LegReadings): Reading[] {
+  const { samples, readings, stretches, offTimetable } = leg;
+  if (!samples.some(isWet) || (offTimetable && readings.some(isWet))) return readings;
+  // No segment sees rain end during a stop.
+  const restarts = stretches.filter(({ pauseMin }) => pauseMin > 0).map(({ first }) => first);
+  return [...samples, ...restarts].sort((a, b) => a.time - b.time);
 }
 
 /** The showers of a leg. One that starts near a wet segment's ETA is given that time. */

@@ -2,7 +2,7 @@ import { MINUTE_MS, type Cause } from '@cwg/contracts';
 import { asks, limitOf, nextWarmer, THRESHOLDS, type Threshold } from '../../garments/thresholds';
 import type { Part } from '../../garments/traits';
 import { coldest, lowest } from '../../readings/extremes';
-import { pedalling, type LegReadings } from '../../readings/leg-readings';
+import { isAtWork, pedalling, type LegReadings } from '../../readings/leg-readings';
 import { feelOf, type Reading } from '../../readings/reading';
 import { round } from '../../round';
 import { FOUNDATIONS, swings } from '../1-core-list/core-list';
@@ -29,6 +29,17 @@ function causeOf(threshold: Threshold, readings: readonly Reading[], role: Role)
   }
   const feel = feelOf(lowest(readings, (one) => one.withoutEffortC));
   return { kind, garment, feel, belowC: withoutEffortC!, withoutEffort: true };
+}
+
+/** The need for a part of its time only, with a reason from that part. */
+export function narrowedTo(day: Day, need: Need, when: When): Need {
+  const { cause, role } = need;
+  if (cause.kind !== 'cold') return { ...need, when };
+  const threshold = THRESHOLDS.find(({ garment }) => garment === cause.garment)!;
+  const asking = day.stretches
+    .flatMap(({ first, last }, index) => (when[index] ? [first, last] : []))
+    .filter((reading) => isAtWork(reading) && asks(threshold, reading));
+  return { ...need, when, cause: asking.length > 0 ? causeOf(threshold, asking, role) : cause };
 }
 
 /** A need for each threshold that is the warmest of its part at any of the readings. */

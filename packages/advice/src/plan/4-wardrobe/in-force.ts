@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@cwg/contracts';
 import { TRAITS } from '../../garments/traits';
 import { highest, lowest } from '../../readings/extremes';
 import { changesAtStops, type Need } from '../2-needs/need';
-import { QUIET_ENDS_MIN, whereItChills } from '../2-needs/warmth';
+import { narrowedTo, QUIET_ENDS_MIN, whereItChills } from '../2-needs/warmth';
 import {
   bridge,
   descentStarts,
@@ -18,7 +18,7 @@ import {
 const DESCENT_GAPS = { lead: 5, between: QUIET_ENDS_MIN, tail: QUIET_ENDS_MIN };
 
 /** Each layer is worn from stop to stop, except where a warmer one has its part of the body. */
-function layersInForce(needs: readonly Need[], stops: When): Need[] {
+function layersInForce(day: Day, needs: readonly Need[], stops: When): Need[] {
   const held = needs
     .filter(changesAtStops)
     .map((need) => ({ ...need, when: spread(need.when, stops) }));
@@ -29,7 +29,7 @@ function layersInForce(needs: readonly Need[], stops: When): Need[] {
       (other.warmth === need.warmth && other.role === 'layer' && need.role === 'restart'));
   return held.map((need) => {
     const warmer = whenAny(held.filter((other) => outranks(other, need)));
-    return warmer ? { ...need, when: unless(need.when, warmer) } : need;
+    return warmer ? narrowedTo(day, need, unless(need.when, warmer)) : need;
   });
 }
 
@@ -79,7 +79,7 @@ function drawnToStops({ stretches }: Day, when: When, stops: When): When {
 
 /** The needs that something has to be worn or carried for, given where the rider stops. */
 export function needsInForce(day: Day, needs: readonly Need[], stops: When): Need[] {
-  const layers = layersInForce(needs, stops).filter(({ when }) => ever(when));
+  const layers = layersInForce(day, needs, stops).filter(({ when }) => ever(when));
   const shells = needs
     .filter(({ role }) => role === 'shower' || role === 'spare')
     .map((need) =>
