@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, startTimeProblem, type Avoided, type Effort } from '@cwg/contracts';
 import type { PointForecast } from '../hourly-weather';
 import { needsRainJacket } from '../plan/2-needs/rain-shells';
-import { darkMinutes } from '../readings/darkness';
+import { darkMinutes, darkSpells } from '../readings/darkness';
 import { highest } from '../readings/extremes';
 import { WeatherGap } from '../readings/interpolate';
 import { readLeg, type LegReadings } from '../readings/leg-readings';
@@ -46,7 +46,6 @@ export function drawbacksOf(leg: LegReadings, effort: Effort): Drawbacks {
 
 function gainOf(planned: Drawbacks, other: Drawbacks): Avoided | undefined {
   const bringsOn =
-    other.darkMin > planned.darkMin ||
     other.avoidable.some((one) => !planned.avoidable.includes(one)) ||
     (other.rains && !planned.rains);
   // An offer reads as leave to ride, so it never points at a gale or at black ice.
@@ -72,8 +71,11 @@ export function betterStart(
     const startAt = out.startAt + delay;
     if (startAt < now || startTimeProblem(startAt, now)) return undefined;
     if (home && out.finishAt + delay > home.startAt) return undefined;
+    const leg = delayed(out, delay);
+    // On a long ride this rules out half of the starts, before their weather is read.
+    if (darkMinutes(darkSpells(leg), leg) > planned.darkMin) return undefined;
     try {
-      const other = drawbacksOf(readLeg(delayed(out, delay), ride, forecasts), ride.effort);
+      const other = drawbacksOf(readLeg(leg, ride, forecasts), ride.effort);
       const avoids = gainOf(planned, other);
       return avoids && { startAt, avoids };
     } catch (error) {

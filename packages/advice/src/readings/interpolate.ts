@@ -21,11 +21,12 @@ export function weatherAt(forecast: PointForecast, time: number): WeatherHour {
   const position = (time - hours[0]!.time) / HOUR_MS;
   const before = hours[Math.floor(position)]!;
   const after = hours[Math.ceil(position)]!;
-  const share = position % 1;
+  const share = position - Math.floor(position);
 
   const rainPosition = rainIsAtHalfPast ? Math.max(0, position - 0.5) : position;
   const rainBefore = hours[Math.floor(rainPosition)]!;
   const rainAfter = hours[Math.ceil(rainPosition)]!;
+  const rainShare = rainPosition - Math.floor(rainPosition);
   return {
     time,
     tempC: mix(before.tempC, after.tempC, share),
@@ -38,8 +39,8 @@ export function weatherAt(forecast: PointForecast, time: number): WeatherHour {
       before.gustKmh === undefined && after.gustKmh === undefined
         ? undefined
         : mix(before.gustKmh ?? before.windKmh, after.gustKmh ?? after.windKmh, share),
-    precipProbPct: mix(rainBefore.precipProbPct, rainAfter.precipProbPct, rainPosition % 1),
-    precipMmH: mix(rainBefore.precipMmH, rainAfter.precipMmH, rainPosition % 1),
+    precipProbPct: mix(rainBefore.precipProbPct, rainAfter.precipProbPct, rainShare),
+    precipMmH: mix(rainBefore.precipMmH, rainAfter.precipMmH, rainShare),
     humidityPct:
       before.humidityPct === null || after.humidityPct === null
         ? null

@@ -81,8 +81,8 @@ export function laddersOf(
  * The cost of riding from the start of stretch `from` to each later place, up to `end`, in the
  * lightest outfit that is warm enough all the way there.
  */
-export function overdressingFrom(ladders: Ladders, from: number, end: number): Float64Array {
-  const costs = new Float64Array(end + 1);
+export function overdressingFrom(ladders: Ladders, from: number, end: number): number[] {
+  const costs = new Array<number>(end + 1).fill(0);
   for (const ladder of ladders) {
     let top = -1;
     for (let to = from + 1; to <= end; to++) {
