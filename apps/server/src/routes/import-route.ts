@@ -10,6 +10,7 @@ import { measureRoute, type RouteGeometry } from './route-geometry';
 import { findRoute } from './route-list';
 import { nameFromFile, tidyName } from './route-name';
 import { replaceGeometry, saveRoute } from './route-store';
+import { nextTurn } from './turns';
 
 const FROM_FILE = {
   source: 'gpx',
@@ -72,6 +73,8 @@ export async function importRoute(
   const name = nameInFile || tidyName(nameFromFile(fileName) || gpx.name) + which;
   await rebuildNamesakes(db, userId, tidyName(name));
 
+  // The write cannot be split, so it gets a turn to itself.
+  await nextTurn();
   const { id, earlier } = await db.transaction().execute(async (trx) => {
     // A retry can arrive while the first try is still being stored.
     await lockUser(trx, userId);
@@ -83,5 +86,6 @@ export async function importRoute(
     }
     return { id: earlier?.id ?? (await saveRoute(trx, origin, geometry, now())), earlier };
   });
+  await nextTurn();
   return { ...(await findRoute(db, userId, id)), choice, alreadyImported: earlier && true };
 }

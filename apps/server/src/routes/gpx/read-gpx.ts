@@ -9,6 +9,8 @@ import { openingProblem } from './other-formats';
 
 /** The parser holds an unfinished tag, text or comment in memory and scans it again each chunk. */
 const MAX_CHARS_BETWEEN_TAGS = 2 * 1024 * 1024;
+/** Few enough for a server that has just started, and not yet compiled the parser. */
+const CHARS_PER_TURN = 16 * 1024;
 /** XML allows spaces round an attribute's equals sign, and saxen does not. */
 const SPACED_COORDINATE = /(lat|lon)(?:\s+=\s*|=\s+)(?=["'])/g;
 
@@ -18,6 +20,16 @@ async function* withinLimit(bytes: AsyncIterable<Uint8Array>): AsyncIterable<Uin
     size += chunk.length;
     if (size > MAX_GPX_BYTES) throw new ApiError('too_large', GPX_TOO_LARGE);
     yield chunk;
+  }
+}
+
+/** A fast upload arrives megabytes at a time; other requests get their turn in between. */
+async function* inTurns(chunks: AsyncIterable<string>): AsyncIterable<string> {
+  for await (const chunk of chunks) {
+    for (let at = 0; at < chunk.length; at += CHARS_PER_TURN) {
+      await nextTurn();
+      yield chunk.slice(at, at + CHARS_PER_TURN);
+    }
   }
 }
 
@@ -68,8 +80,6 @@ async function parse(chunks: AsyncIterable<string>): Promise<Gpx> {
   // A refused file is still read to its end: a phone that is cut off in mid-upload sees no answer.
   let refusal: unknown;
   for await (const chunk of chunks) {
-    // A fast upload arrives megabytes at a time; other requests get their turn in between.
-    await nextTurn();
     try {
       if (!refusal) feed(chunk);
     } catch (error) {
@@ -84,5 +94,10 @@ async function parse(chunks: AsyncIterable<string>): Promise<Gpx> {
 }
 
 export function readGpx(bytes: AsyncIterable<Uint8Array>): Promise<Gpx> {
-  return pipeline(withinLimit(bytes), new DecodeStream({ defaultEncoding: 'utf-8' }), parse);
+  return pipeline(
+    withinLimit(bytes),
+    new DecodeStream({ defaultEncoding: 'utf-8' }),
+    inTurns,
+    parse,
+  );
 }
