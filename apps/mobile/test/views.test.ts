@@ -91,6 +91,8 @@ describe('the Wear tab', () => {
   test('shows a mere chance of rain as "if it rains", with no stop', () => {
     const { bySlot, stops } = viewOf({ precipProbPct: 30 });
     expect([bySlot.at(-1).items[0].timing, stops]).toEqual(['if it rains', []]);
+    const warmRain = viewOf({ tempC: 28, precipProbPct: 90, precipMmH: 2 });
+    expect(warmRain.bySlot.at(-1).items[0].timing).toBe('in case');
   });
 
   test('sets a caution against riding apart from the others', () => {

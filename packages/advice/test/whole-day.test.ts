@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { betterStart, hoursRidden } from '../src';
+import { betterStart, betterStartInWords, Figures, hoursRidden } from '../src';
 import { hill, rideAdvice, through, without } from './support';
 
 const at = (time) => `2027-06-12T${time}:00.000Z`;
@@ -324,6 +324,13 @@ describe('a better start', () => {
   test('arrives before the ride home leaves', () => {
     expect(rideAdvice({ ...rainBetween(-9, 1), backAt: at('12:00') }).better()).toBe('11:00 rain');
     expect(rideAdvice({ ...rainBetween(-9, 1), backAt: at('11:30') }).better()).toBeUndefined();
+  });
+
+  test('promises nothing for the ride home', () => {
+    const figures = new Figures({ units: 'metric', clock24: true, utcOffsetMin: () => 0 });
+    expect(betterStartInWords(at('11:00'), 'rain', true, figures)).toBe(
+      'Leave at 11:00 and you stay dry on the way out',
+    );
   });
 
   test('is not offered where nothing is wrong', () => {

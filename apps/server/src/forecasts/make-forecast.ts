@@ -100,7 +100,7 @@ export async function makeForecast(
     betterStart: better && {
       startAt: betterAt!,
       avoids: better.avoids,
-      message: betterStartInWords(betterAt!, better.avoids, figures),
+      message: betterStartInWords(betterAt!, better.avoids, !!rideHome, figures),
     },
     recommendation: wordAdvice({ ...advice, cautions }, figures),
   };

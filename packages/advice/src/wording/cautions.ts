@@ -90,6 +90,12 @@ const GAINS: Record<Avoided, string> = {
   crosswind: 'miss the crosswind',
 };
 
-export function betterStartInWords(startAt: string, avoids: Avoided, figures: Figures): string {
-  return `Leave at ${figures.time(startAt)} and you ${GAINS[avoids]}`;
+export function betterStartInWords(
+  startAt: string,
+  avoids: Avoided,
+  bothWays: boolean,
+  figures: Figures,
+): string {
+  const offer = `Leave at ${figures.time(startAt)} and you ${GAINS[avoids]}`;
+  return bothWays ? `${offer} on the way out` : offer;
 }

@@ -16,7 +16,7 @@ export const adviceStrings = {
     pockets: (items: string): string => `In your pockets: ${items}.`,
     toCarry: (items: string): string => `To carry: ${items}.`,
     forRideHome: (items: string): string => `For the ride home: ${items}.`,
-    bag: 'Too much for pockets: take a bag.',
+    bag: 'Take a bag for the spare layers.',
     rideHome: (time: string, weather: string): string => `Back at ${time}. ${weather}`,
     feels: (range: string): string => `Feels like ${range}`,
     onDescents: (temperature: string): string => `${temperature} on descents`,

@@ -89,7 +89,7 @@ export const forecastStrings = {
       preferences: 'Your preferences have changed since this forecast.',
     },
     update: { day: 'Update', home: 'Update the ride home' },
-    backAt: (time: string): string => `Back at ${time}`,
+    backAt: (time: string): string => `Back\u00a0at\u00a0${time}`,
     newer: 'This ride has a newer forecast.',
     openNewer: 'Open the newer forecast',
     planThatTime: 'Plans the ride at that time',

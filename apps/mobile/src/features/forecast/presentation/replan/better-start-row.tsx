@@ -20,7 +20,7 @@ export function BetterStartRow({ forecast, figures }: TabProps): ReactNode {
       >
         <Icon name="history" size={20} color={action} />
         <ThemedText kind="smallStrong" style={fill}>
-          {avoids ? betterStartInWords(startAt, avoids, figures) : message}
+          {avoids ? betterStartInWords(startAt, avoids, !!forecast.rideHome, figures) : message}
         </ThemedText>
         <Icon name="forward" size={18} color={quiet} />
       </TapRow>

@@ -39,7 +39,10 @@ function timingOf(
   figures: Figures,
 ): string | null {
   if (first.rideHome) return first.action === 'on' ? words.homeOnly : null;
-  if (first.ifRain) return cause && 'precipMmH' in cause ? words.ifRain : words.inCase;
+  if (first.ifRain) {
+    // A jacket that is only carried through sure rain is for getting cold, not for getting wet.
+    return cause && 'precipMmH' in cause && cause.kind !== 'rain' ? words.ifRain : words.inCase;
+  }
   if (first.forDescent && first.action === 'on' && !outlastsDescent(first, changes)) {
     return words.forDescents;
   }
