@@ -107,10 +107,24 @@ test('the advice and a failure are read out, and a deletion asks in the phone’
 
   backend().line = () => 'down';
   await tap('Delete route');
-  await answer('Delete route');
+  await answer('Delete only the route');
   await waitFor(() =>
     expect(spoken).toHaveBeenCalledWith('No connection. Check your network and try again.'),
   );
+});
+
+test('deleting a route offers to delete a forecast that came just before the line was cut', async () => {
+  await signIn();
+  await importFile();
+  await screen.findByRole('button', { name: 'Forecast', disabled: false });
+  backend().line = (path) => (path === '/forecasts' ? 'up' : 'down');
+  await tap('Forecast');
+  await seen('At the start');
+  await go('/');
+  await tap('GPX');
+  await tap('Delete route');
+  const { buttons } = await answer('Cancel');
+  expect(buttons.map(({ text }) => text)).toContain('Delete its forecasts too');
 });
 
 test('screens stop sliding when the phone asks for reduced motion', async () => {

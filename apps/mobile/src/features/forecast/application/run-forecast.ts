@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Forecast, type ForecastRequest } from '@cwg/contracts';
 import { randomUUID } from 'expo-crypto';
 import { preferencesSaved } from '@/features/preferences/application/preferences';
-import { routeList } from '@/features/routes/application/routes';
+import { markForecast } from '@/features/routes/application/routes';
 import { me } from '@/features/session/application/me';
 import { asFailure } from '@/infrastructure/failure';
 import { withItem } from '@/infrastructure/lists';
@@ -34,8 +34,9 @@ export async function runForecast(request: ForecastRequest): Promise<Forecast | 
     const forecast = await requestForecast(request, idempotencyKey(request));
     unanswered.setState({ question: '' });
     forecastList.change((forecasts) => withItem(forecasts, forecast));
+    markForecast(forecast.routeId, forecast.fetchedAt);
     // Home must be right even if the network goes before it is next shown.
-    setTimeout(() => refreshAll([me, plannedRides, routeList]), ADVICE_DRAWN_MS);
+    setTimeout(() => refreshAll([me, plannedRides]), ADVICE_DRAWN_MS);
     return forecast;
   } catch (error) {
     if (asFailure(error).code !== 'quota_exceeded') throw error;

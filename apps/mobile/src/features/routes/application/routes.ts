@@ -18,6 +18,13 @@ export const routeList = new ServerCopy<Route[]>({
   load: fetchRoutes,
 });
 
+export function markForecast(id: string, lastForecastAt: string): void {
+  routeList.change(
+    (routes) =>
+      routes && routes.map((route) => (route.id === id ? { ...route, lastForecastAt } : route)),
+  );
+}
+
 export async function deleteRoute(id: string, forecasts: 'keep' | 'delete'): Promise<void> {
   await requestRouteDeletion(id, forecasts).catch(ignoring('not_found'));
   routeList.change((routes) => routes && routes.filter((route) => route.id !== id));
