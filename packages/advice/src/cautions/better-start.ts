@@ -1,14 +1,20 @@
 import { HOUR_MS, MINUTE_MS, startTimeProblem, type Avoided, type Effort } from '@cwg/contracts';
 import type { PointForecast } from '../hourly-weather';
 import { needsRainJacket } from '../plan/2-needs/rain-shells';
-import { darkMinutes, darkSpells } from '../readings/darkness';
+import { darkMinutes } from '../readings/darkness';
 import { highest } from '../readings/extremes';
 import { WeatherGap } from '../readings/interpolate';
-import { readLeg, type LegReadings } from '../readings/leg-readings';
-import { isLikely, wetness } from '../readings/rain';
+import {
+  readLeg,
+  readRoad,
+  readSpots,
+  type LegReadings,
+  type RoadReadings,
+} from '../readings/leg-readings';
+import { isLikely, isWet, wetness } from '../readings/rain';
 import { delayed, type Ride } from '../ride';
 import { advisesAgainstRiding } from './cautions';
-import { weatherHazards } from './weather-hazards';
+import { hasHazard, weatherHazards, type WeatherHazard } from './weather-hazards';
 
 export const BETTER_START_REACH_MS = 3 * HOUR_MS;
 const STEP_MS = 15 * MINUTE_MS;
@@ -21,7 +27,7 @@ export interface OtherStart {
 /** What is wrong with a leg at one start time. */
 export interface Drawbacks {
   /** The most dangerous first. */
-  avoidable: Avoided[];
+  avoidable: (WeatherHazard | 'rain-gear')[];
   againstRiding: boolean;
   /** Light rain is not worth moving a ride for, but must not be brought on by moving it. */
   rains: boolean;
@@ -32,7 +38,7 @@ export interface Drawbacks {
 
 export function drawbacksOf(leg: LegReadings, effort: Effort): Drawbacks {
   const hazards = weatherHazards(leg, effort);
-  const avoidable = hazards.map(({ kind }) => kind as Avoided);
+  const avoidable: Drawbacks['avoidable'] = hazards.map(({ kind }) => kind as WeatherHazard);
   if (needsRainJacket(leg)) avoidable.push('rain-gear');
   const wettest = highest([...leg.readings, ...leg.samples], (one) => one.precipProbPct);
   return {
@@ -44,10 +50,24 @@ export function drawbacksOf(leg: LegReadings, effort: Effort): Drawbacks {
   };
 }
 
+/** Part of a leg is enough to tell: more readings never take a drawback away. */
+function avoidsNothing(
+  planned: Drawbacks,
+  { readings, stretches }: RoadReadings,
+  effort: Effort,
+): boolean {
+  return planned.avoidable.every((one) =>
+    one === 'rain-gear'
+      ? readings.some(isWet)
+      : hasHazard(one, { readings, stretches, waiting: [] }, effort),
+  );
+}
+
 function gainOf(planned: Drawbacks, other: Drawbacks): Avoided | undefined {
   const bringsOn =
     other.avoidable.some((one) => !planned.avoidable.includes(one)) ||
-    (other.rains && !planned.rains);
+    (other.rains && !planned.rains) ||
+    other.darkMin > planned.darkMin;
   // An offer reads as leave to ride, so it never points at a gale or at black ice.
   if (bringsOn || other.againstRiding) return undefined;
   const avoided = planned.avoidable.filter((one) => !other.avoidable.includes(one));
@@ -72,9 +92,11 @@ export function betterStart(
     if (startAt < now || startTimeProblem(startAt, now)) return undefined;
     if (home && out.finishAt + delay > home.startAt) return undefined;
     const leg = delayed(out, delay);
-    // On a long ride this rules out half of the starts, before their weather is read.
-    if (darkMinutes(darkSpells(leg), leg) > planned.darkMin) return undefined;
     try {
+      // Most other starts are no better, which far less than the whole leg shows.
+      for (const read of [readSpots, readRoad]) {
+        if (avoidsNothing(planned, read(leg, ride, forecasts), ride.effort)) return undefined;
+      }
       const other = drawbacksOf(readLeg(leg, ride, forecasts), ride.effort);
       const avoids = gainOf(planned, other);
       return avoids && { startAt, avoids };

@@ -1,10 +1,10 @@
 import { HOUR_MS, instantOf, type Effort, type Hazard } from '@cwg/contracts';
 import { highest, lowest } from '../readings/extremes';
 import { heatIndexC } from '../readings/heat-index';
-import { minutesWhere, type LegReadings } from '../readings/leg-readings';
+import { minutesWhere, type RoadReadings } from '../readings/leg-readings';
 import { isLikely, isSnow, isSoaking, likelyMmH, RAIN } from '../readings/rain';
 import { crosswindKmh, type Reading } from '../readings/reading';
-import type { Moment } from '../readings/surroundings';
+import type { Moment, Surroundings } from '../readings/surroundings';
 import { round } from '../round';
 
 export const WIND = {
@@ -21,7 +21,8 @@ const HEAT_FROM_C: Record<Effort, number> = { easy: 32, moderate: 32, hard: 30 }
 /** In cooler air, no humidity lifts the heat index to a caution. */
 const HEAT_INDEX_FROM_C = 26;
 
-type Rule = (leg: LegReadings, effort: Effort) => Hazard | undefined;
+type Exposure = RoadReadings & Pick<Surroundings, 'waiting'>;
+type Rule = (leg: Exposure, effort: Effort) => Hazard | undefined;
 
 const wind: Rule = ({ readings }) => {
   const force = (limitKmh: number, gustLimitKmh: number) => (reading: Reading) =>
@@ -114,9 +115,28 @@ const crosswind: Rule = ({ readings }) => {
   return { kind: 'crosswind', at: instantOf(worst.time), km: worst.km, windKmh };
 };
 
-/** The weather's dangers on one leg, the most dangerous first. */
-export function weatherHazards(leg: LegReadings, effort: Effort): Hazard[] {
-  const gale = wind(leg, effort);
-  const rules = [snow, ice, frostbite, wetCold, heavyRain, heat, ...(gale ? [] : [crosswind])];
-  return [gale, ...rules.map((rule) => rule(leg, effort))].filter((one) => one !== undefined);
+/** The most dangerous first. */
+const RULES = {
+  wind,
+  snow,
+  ice,
+  frostbite,
+  'wet-cold': wetCold,
+  'heavy-rain': heavyRain,
+  heat,
+  crosswind,
+};
+
+export type WeatherHazard = keyof typeof RULES;
+
+export function hasHazard(kind: WeatherHazard, leg: Exposure, effort: Effort): boolean {
+  return RULES[kind](leg, effort) !== undefined;
+}
+
+/** The weather's dangers on one leg. A warning of wind says all that one of crosswind would. */
+export function weatherHazards(leg: Exposure, effort: Effort): Hazard[] {
+  const hazards = Object.values(RULES)
+    .map((rule) => rule(leg, effort))
+    .filter((one) => one !== undefined);
+  return hazards[0]?.kind === 'wind' ? hazards.filter(({ kind }) => kind !== 'crosswind') : hazards;
 }

@@ -13,6 +13,7 @@ import { surroundingsOf, type Surroundings } from './surroundings';
 /** After a stop this long, the rider sets off cold. */
 export const LONG_PAUSE_MIN = 20;
 const WARM_UP_MS = 10 * MINUTE_MS;
+const SPOT_EVERY = 8;
 
 /** A passage of the ride clock, with the plan's reading at each of its ends. */
 export interface Stretch {
@@ -23,14 +24,17 @@ export interface Stretch {
   isDescent: boolean;
 }
 
-/** All that the rules know of a leg. */
-export interface LegReadings extends Surroundings {
-  leg: Leg;
-  /** The specification's readings, for the core list: the start, then each segment's end. */
-  samples: Reading[];
+export interface RoadReadings {
   stretches: Stretch[];
   /** The plan's readings, in ride order. */
   readings: Reading[];
+}
+
+/** All that the rules know of a leg. */
+export interface LegReadings extends RoadReadings, Surroundings {
+  leg: Leg;
+  /** The specification's readings, for the core list: the start, then each segment's end. */
+  samples: Reading[];
   offTimetable: boolean;
   dark: DarkSpell[];
   weatherHasHeights: boolean;
@@ -80,14 +84,37 @@ function readStretches(leg: Leg, rider: Rider, forecasts: readonly PointForecast
   });
 }
 
-/** `forecasts` has one entry for each of the layout's stations. */
-export function readLeg(leg: Leg, rider: Rider, forecasts: readonly PointForecast[]): LegReadings {
+/** A few of the plan's readings, for their weather and real-feel only. */
+export function readSpots(
+  leg: Leg,
+  rider: Rider,
+  forecasts: readonly PointForecast[],
+): RoadReadings {
+  const readings = leg.clock
+    .filter((_, index) => index % SPOT_EVERY === 0)
+    .map((passage) =>
+      takeReading(forecasts, passage.to, passage.toTime, motionOn(passage, rider, false)),
+    );
+  return { stretches: [], readings };
+}
+
+export function readRoad(
+  leg: Leg,
+  rider: Rider,
+  forecasts: readonly PointForecast[],
+): RoadReadings {
   const stretches = readStretches(leg, rider, forecasts);
   const readings: Reading[] = [];
   for (const { first, last } of stretches) {
     if (first !== readings.at(-1)) readings.push(first);
     readings.push(last);
   }
+  return { stretches, readings };
+}
+
+/** `forecasts` has one entry for each of the layout's stations. */
+export function readLeg(leg: Leg, rider: Rider, forecasts: readonly PointForecast[]): LegReadings {
+  const { stretches, readings } = readRoad(leg, rider, forecasts);
   return {
     leg,
     samples: readSamples(leg, rider, forecasts),
