@@ -14,7 +14,7 @@ export function turn(fromDeg: number, toDeg: number): number {
 }
 
 export function compassDegrees(angle: number): number {
-  return ((angle % 360) + 360) % 360;
+  return angle - 360 * Math.floor(angle / 360);
 }
 
 export function haversineKm(lat1: number, lon1: number, lat2: number, lon2: number): number {

@@ -1,5 +1,11 @@
 import { MINUTE_MS } from '@cwg/contracts';
-import { LONG_PAUSE_MIN, type LegReadings, type Stretch } from '../readings/leg-readings';
+import {
+  LONG_PAUSE_MIN,
+  pedalling,
+  type LegReadings,
+  type Stretch,
+} from '../readings/leg-readings';
+import { swings } from './1-core-list/core-list';
 
 export interface DayStretch extends Stretch {
   /** 0 on the ride out, 1 on the ride home. */
@@ -13,6 +19,8 @@ export interface DayStretch extends Stretch {
 /** Both legs as one row of stretches, which is what the plan dresses. */
 export interface Day {
   legs: readonly LegReadings[];
+  /** For each leg. On a steady one the rider dresses once, at the door. */
+  steady: readonly boolean[];
   stretches: readonly DayStretch[];
 }
 
@@ -29,7 +37,8 @@ export function dayOf(legs: readonly LegReadings[]): Day {
       stretches.push({ first, last, minutes, pauseMin, isDescent, leg, stage, setsOff });
     }),
   );
-  return { legs, stretches };
+  const steady = legs.map((leg) => !swings(leg.samples) && !swings(pedalling(leg)));
+  return { legs, steady, stretches };
 }
 
 export function whenOn(day: Day, leg: number, test: (stretch: DayStretch) => boolean): When {

@@ -6,7 +6,7 @@ import type { PointForecast, WeatherHour } from '../hourly-weather';
 export class WeatherGap extends Error {}
 
 export function reaches({ hours }: PointForecast, time: number): boolean {
-  return hours.length > 0 && hours[0]!.time <= time && time <= hours.at(-1)!.time;
+  return hours.length > 0 && hours[0]!.time <= time && time <= hours[hours.length - 1]!.time;
 }
 
 function mix(from: number, to: number, share: number): number {

@@ -1,6 +1,6 @@
 import { instantOf, type Conditions, type Feel } from '@cwg/contracts';
 import type { Place } from '../geometry/layout';
-import { RADIANS } from '../geometry/sphere';
+import { compassDegrees, RADIANS } from '../geometry/sphere';
 import type { PointForecast } from '../hourly-weather';
 import { round } from '../round';
 import { weatherAt } from './interpolate';
@@ -43,11 +43,11 @@ export function takeReading(
   const weather = weatherAt(forecast, time);
   const tempC = round(weather.tempC - coolingAt(place, forecast), 1);
   const windKmh = round(weather.windKmh, 1);
-  const windFromDeg = round(weather.windFromDeg) % 360;
-  let facing = -1;
-  for (const bearing of motion.bearings) {
-    facing = Math.max(facing, Math.cos((windFromDeg - bearing) * RADIANS));
-  }
+  const windFromDeg = compassDegrees(round(weather.windFromDeg));
+  const facing = motion.bearings.reduce(
+    (most, bearing) => Math.max(most, Math.cos((windFromDeg - bearing) * RADIANS)),
+    -1,
+  );
   const headwindKmh = round(windKmh * facing, 1);
   const airKmh = round(airSpeedKmh(motion.ridingKmh, headwindKmh), 1);
   const feelsLikeC = round(realFeelC(tempC, airKmh), 1);

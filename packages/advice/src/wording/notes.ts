@@ -69,10 +69,10 @@ export function remarkInWords(item: Garment, remark: Remark, figures: Figures): 
   }
 }
 
-type Noted = Pick<RecommendedItem, 'coveredBy' | 'weight'> & { remarks: readonly Remark[] };
+type Noted = Pick<RecommendedItem, 'coveredBy' | 'weight' | 'remarks'>;
 
 export function noteFor(item: Garment, noted: Noted, figures: Figures): string | undefined {
-  const { coveredBy, weight, remarks } = noted;
+  const { coveredBy, weight, remarks = [] } = noted;
   if (coveredBy) return `Your ${garmentList(coveredBy)} will do instead.`;
   const sentences = remarks.map((remark) => remarkInWords(item, remark, figures));
   if (weight === 'deep-winter') sentences.unshift(DEEP_WINTER[item]!);

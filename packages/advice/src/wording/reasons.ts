@@ -3,14 +3,6 @@ import type { Figures } from './figures';
 import { garmentList } from './garment-names';
 import { showerName, showersInWords } from './showers';
 
-interface FeelWords {
-  feels: string;
-  air: string;
-  airSpeed: string;
-  /** Where and when, such as "on the climb at 09:40". */
-  there: string;
-}
-
 type Sentences = Partial<Record<Garment, (words: FeelWords) => string>>;
 
 const GROUND: Record<Exclude<Feel['ground'], 'flat-pace'>, string> = {
@@ -64,17 +56,33 @@ const DESCENDING: Sentences = {
   headband: ears,
 };
 
-function feelWords(feel: Feel, figures: Figures): FeelWords {
-  return {
-    feels: figures.of('temperature', feel.feelsLikeC),
-    air: figures.of('temperature', feel.tempC),
-    airSpeed: figures.of('speed', feel.airSpeedKmh),
+/** Each is worded only for a sentence that uses it. */
+class FeelWords {
+  constructor(
+    private readonly feel: Feel,
+    private readonly figures: Figures,
+  ) {}
+
+  get feels(): string {
+    return this.figures.of('temperature', this.feel.feelsLikeC);
+  }
+
+  get air(): string {
+    return this.figures.of('temperature', this.feel.tempC);
+  }
+
+  get airSpeed(): string {
+    return this.figures.of('speed', this.feel.airSpeedKmh);
+  }
+
+  /** Where and when, such as "on the climb at 09:40". */
+  get there(): string {
+    const { ground, km, at } = this.feel;
     // A reading that takes no account of hills has a place, but no time on the ride clock.
-    there:
-      feel.ground === 'flat-pace'
-        ? `around ${figures.place(feel.km)}`
-        : `${GROUND[feel.ground]}at ${figures.time(feel.at)}`,
-  };
+    return ground === 'flat-pace'
+      ? `around ${this.figures.place(km)}`
+      : `${GROUND[ground]}at ${this.figures.time(at)}`;
+  }
 }
 
 function feelReason(
@@ -82,7 +90,7 @@ function feelReason(
   cause: Extract<Cause, { feel: Feel }>,
   figures: Figures,
 ): string {
-  const words = feelWords(cause.feel, figures);
+  const words = new FeelWords(cause.feel, figures);
   if (cause.kind === 'mild') {
     if (item === 'shorts') return `Warm enough for shorts in air of ${words.air}`;
     return `Feels like ${words.feels} or more while you pedal`;

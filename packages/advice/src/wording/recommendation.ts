@@ -22,7 +22,7 @@ export function wordAdvice(advice: Wordable, figures: Figures): Recommendation {
       return {
         ...listed,
         reason: cause ? reasonFor(item, cause, figures) : reason,
-        note: remarks ? noteFor(item, { ...listed, remarks }, figures) : note,
+        note: remarks ? noteFor(item, listed, figures) : note,
       };
     }),
     changes: advice.changes,

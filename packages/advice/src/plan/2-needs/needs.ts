@@ -8,14 +8,14 @@ import { needFor, type Need } from './need';
 import { madePractical, practicalSwaps, type Swaps } from './practical';
 import { rainShellNeeds } from './rain-shells';
 import { sunAndDarkNeeds } from './sun-and-dark';
-import { isSteady, warmthNeeds } from './warmth';
+import { warmthNeeds } from './warmth';
 import { wetColdNeeds } from './wet-cold';
 
 const RULES = [warmthNeeds, rainShellNeeds, wetColdNeeds, inCaseNeeds, sunAndDarkNeeds];
 
 /** Whether a core item, or what is practical in its place, may wait in a pocket. */
 function mayWait(day: Day, garment: Garment, swaps: Swaps): boolean {
-  return (TRAITS[garment].pocket || !!swaps[garment]) && !isSteady(day.legs[0]!);
+  return (TRAITS[garment].pocket || !!swaps[garment]) && !day.steady[0];
 }
 
 /** Whether the ride clock has a use for a core item, or for what is practical in its place. */
@@ -53,7 +53,7 @@ function coreNeed(day: Day, item: CoreItem, needs: readonly Need[], swaps: Swaps
     return [needFor(garment, { role: 'descent', leg: 0, when, cause })];
   }
   const there = day.stretches.find(({ last }) => last.km >= reading.km);
-  const allTheWay = cause.kind === 'cold' && isSteady(day.legs[0]!);
+  const allTheWay = cause.kind === 'cold' && day.steady[0];
   const when = whenOn(day, 0, (stretch) => allTheWay || stretch === there);
   const role = cause.kind === 'rain-chance' ? 'spare' : 'layer';
   return [needFor(garment, { role, leg: 0, when, cause })];

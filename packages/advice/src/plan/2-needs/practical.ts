@@ -7,7 +7,6 @@ import type { Reading } from '../../readings/reading';
 import type { CoreList } from '../1-core-list/core-list';
 import { ever, unless, whenAny, type Day, type When } from '../day';
 import { isFromPocket, type Need } from './need';
-import { isSteady } from './warmth';
 
 const WARMERS_DOWN_TO_C = 0;
 const NO_BASE_LAYER = { lowestC: 5, reachingC: 20 } as const;
@@ -27,7 +26,7 @@ function workingReadings({ legs }: Day, leg: number): Reading[] {
 export function practicalSwaps(day: Day, core: CoreList, owned: ReadonlySet<Garment>): Swaps {
   const readings = day.legs.flatMap((_, leg) => workingReadings(day, leg));
   const lowC = coldest(readings).effectiveC;
-  const varies = day.legs.length > 1 || !isSteady(day.legs[0]!);
+  const varies = day.legs.length > 1 || !day.steady[0];
   const highC = varies ? warmest(readings).effectiveC : -Infinity;
   const warmersDo = (foundation: Garment, warmers: Garment, fromC: number): Garment | undefined =>
     owned.has(foundation) &&

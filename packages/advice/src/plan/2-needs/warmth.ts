@@ -5,7 +5,7 @@ import { coldest, lowest } from '../../readings/extremes';
 import { isAtWork, pedalling, type LegReadings } from '../../readings/leg-readings';
 import { feelOf, type Reading } from '../../readings/reading';
 import { round } from '../../round';
-import { FOUNDATIONS, swings } from '../1-core-list/core-list';
+import { FOUNDATIONS } from '../1-core-list/core-list';
 import { descentKm, whenOn, type Day, type When } from '../day';
 import { needFor, type Need, type Role } from './need';
 
@@ -14,11 +14,6 @@ export const QUIET_ENDS_MIN = 15;
 const LONG_DESCENT_KM = 5;
 /** A short drop, or a cold restart, is over before the legs or the head notice. */
 const CHILLED_AT_ONCE: readonly Part[] = ['trunk', 'base', 'arms', 'hands'];
-
-/** On a steady leg the rider dresses once, at the door. */
-export function isSteady(leg: LegReadings): boolean {
-  return !swings(leg.samples) && !swings(pedalling(leg));
-}
 
 function causeOf(threshold: Threshold, readings: readonly Reading[], role: Role): Cause {
   const { garment, effectiveC = -Infinity, withoutEffortC } = threshold;
@@ -36,9 +31,9 @@ export function narrowedTo(day: Day, need: Need, when: When): Need {
   const { cause, role } = need;
   if (cause.kind !== 'cold') return { ...need, when };
   const threshold = THRESHOLDS.find(({ garment }) => garment === cause.garment)!;
-  const asking = day.stretches
-    .flatMap(({ first, last }, index) => (when[index] ? [first, last] : []))
-    .filter((reading) => isAtWork(reading) && asks(threshold, reading));
+  const ends: Reading[] = [];
+  day.stretches.forEach(({ first, last }, index) => when[index] && ends.push(first, last));
+  const asking = ends.filter((reading) => isAtWork(reading) && asks(threshold, reading));
   return { ...need, when, cause: asking.length > 0 ? causeOf(threshold, asking, role) : cause };
 }
 
@@ -49,7 +44,6 @@ function layersFor(
   leg: number,
   whenFor: (isAsking: (reading: Reading) => boolean) => When,
 ): Need[] {
-  if (readings.length === 0) return [];
   const chill = {
     effectiveC: coldest(readings).effectiveC,
     withoutEffortC: lowest(readings, (one) => one.withoutEffortC).withoutEffortC,
@@ -71,19 +65,12 @@ export function whereItChills(day: Day, part: Part, descents: When): When {
   return descents.map((holds, index) => holds && descentKm(day, index) >= LONG_DESCENT_KM);
 }
 
-/**
- * What the layers answer to at each reading off the descents. Setting off cold, that is how it
- * will feel once warm, since the first minutes are met from a pocket.
- */
-function onceWarm(leg: LegReadings): Map<Reading, Reading> {
-  const { effortBonusC } = leg.samples[0]!.motion;
-  const felt = new Map(pedalling(leg).map((reading) => [reading, reading]));
-  for (const reading of leg.readings) {
-    if (reading.motion.ground !== 'setting-off') continue;
-    const effectiveC = round(reading.effectiveC + effortBonusC, 1);
-    felt.set(reading, { ...reading, effectiveC, motion: { ...reading.motion, effortBonusC } });
-  }
-  return felt;
+/** Layers answer to how a cold restart will feel once warm. Its first minutes are met from a pocket. */
+function onceWarm(reading: Reading, { samples }: LegReadings): Reading {
+  if (reading.motion.ground !== 'setting-off') return reading;
+  const { effortBonusC } = samples[0]!.motion;
+  const effectiveC = round(reading.effectiveC + effortBonusC, 1);
+  return { ...reading, effectiveC, motion: { ...reading.motion, effortBonusC } };
 }
 
 /** What the cold asks for on one leg: while pedalling, on setting off cold, and on descents. */
@@ -91,32 +78,30 @@ export function warmthNeeds(day: Day, leg: number): Need[] {
   const legReadings = day.legs[leg]!;
   const { readings, departures } = legReadings;
   const allTheWay = whenOn(day, leg, () => true);
-  const wherever =
-    (counts: (reading: Reading) => boolean) =>
-    (isAsking: (reading: Reading) => boolean): When =>
-      whenOn(
-        day,
-        leg,
-        ({ first, last }) => (isAsking(first) && counts(first)) || (isAsking(last) && counts(last)),
-      );
+  const endsWhere = (counts: (reading: Reading) => boolean): Reading[][] =>
+    day.stretches.map((one) => (one.leg === leg ? [one.first, one.last].filter(counts) : []));
   const fromPocket = (role: Role, ground: string): Need[] => {
     const counts = ({ motion }: Reading): boolean => motion.ground === ground;
-    return layersFor(readings.filter(counts), role, leg, wherever(counts));
+    const there = readings.filter(counts);
+    if (there.length === 0) return [];
+    const ends = endsWhere(counts);
+    return layersFor(there, role, leg, (isAsking) => ends.map((both) => both.some(isAsking)));
   };
 
   const warmedUp = pedalling(legReadings);
   const lastCall = legReadings.leg.finishAt - QUIET_ENDS_MIN * MINUTE_MS;
-  const felt = onceWarm(legReadings);
+  const warm = (reading: Reading): Reading => onceWarm(reading, legReadings);
+  const restarts = readings.filter(({ motion }) => motion.ground === 'setting-off');
   // Setting off always counts, or a stop near home would undress the rider for the rest.
-  const inTime = wherever(
+  const inTime = endsWhere(
     (reading) =>
-      reading.time <= lastCall ||
-      reading === warmedUp[0] ||
-      departures.some(({ time }) => time === reading.time),
-  );
-  const steady = isSteady(legReadings);
-  const layers = layersFor([...felt.values()], 'layer', leg, (isAsking) =>
-    steady ? allTheWay : inTime((reading) => felt.has(reading) && isAsking(felt.get(reading)!)),
+      reading.motion.ground !== 'descent' &&
+      (reading.time <= lastCall ||
+        reading === warmedUp[0] ||
+        departures.some(({ time }) => time === reading.time)),
+  ).map((both) => both.map(warm));
+  const layers = layersFor([...warmedUp, ...restarts.map(warm)], 'layer', leg, (isAsking) =>
+    day.steady[leg] ? allTheWay : inTime.map((both) => both.some(isAsking)),
   );
   const foundations = FOUNDATIONS.map(([garment, warmer]) => {
     const fromC = limitOf(warmer);

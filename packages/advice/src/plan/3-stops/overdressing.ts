@@ -4,7 +4,7 @@ import { limitOf } from '../../garments/thresholds';
 import { changesByTheRoad, isFoundation, PARTS, TRAITS } from '../../garments/traits';
 import { isLikely } from '../../readings/rain';
 import { changesAtStops, type Need } from '../2-needs/need';
-import { either, type Day, type DayStretch, type When } from '../day';
+import { either, whenAny, type Day, type DayStretch, type When } from '../day';
 
 /** The same needless layer is minded more above this, and less below it. */
 const SWEATS_FROM_C = 12;
@@ -18,7 +18,7 @@ const IN_RAIN = 0.25;
 interface Rung {
   when: When;
   /** The cost of wearing it needlessly up to each stretch, in degree-minutes. */
-  costUpTo: number[];
+  costUpTo: Float64Array;
 }
 
 /** For each part of the body that can change, its garments from the lightest. */
@@ -51,10 +51,11 @@ function ladderOf(day: Day, needs: readonly Need[], owned: ReadonlySet<Garment>)
 
   const rungs = [...worn];
   return rungs.map(([garment, { when, limitC }], rung) => {
-    const costUpTo = [0];
+    const needed = whenAny(rungs.slice(rung).map(([, other]) => other))!;
+    const costUpTo = new Float64Array(when.length + 1);
     day.stretches.forEach((stretch, index) => {
-      const isNeeded = rungs.some(([, other], above) => above >= rung && other.when[index]);
-      costUpTo.push(costUpTo[index]! + (isNeeded ? 0 : costOn(stretch, garment, limitC)));
+      costUpTo[index + 1] =
+        costUpTo[index]! + (needed[index] ? 0 : costOn(stretch, garment, limitC));
     });
     return { when, costUpTo };
   });

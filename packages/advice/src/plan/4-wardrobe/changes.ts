@@ -32,16 +32,16 @@ function changeAt(day: Day, place: number, item: Garment, action: Change['action
 /** What goes on and comes off at the start of a stretch. */
 export function changesAt(day: Day, { wearing }: Outfit, place: number): PlannedChange[] {
   const changes: PlannedChange[] = [];
-  for (const [item, { worn, asLayer, forRain }] of wearing) {
+  wearing.forEach(({ worn, asLayer, forRain }, item) => {
     const isOn = worn[place]!;
-    if (isOn === worn[place - 1]) continue;
+    if (isOn === worn[place - 1]) return;
     const follows = (when: When | undefined): boolean =>
       when?.[place] === isOn && when[place - 1] !== isOn;
     const change = changeAt(day, place, item, isOn ? 'on' : 'off');
     const isNewLeg = day.stretches[place]!.leg !== day.stretches[place - 1]!.leg;
     if (follows(asLayer) || isNewLeg) changes.push(change);
     else changes.push({ ...change, [follows(forRain) ? 'forRain' : 'forDescent']: true });
-  }
+  });
   const order = ({ action, item }: PlannedChange): number =>
     (action === 'on' ? GARMENTS.length : 0) + GARMENTS.indexOf(item);
   return changes.sort((a, b) => order(a) - order(b));

@@ -7,7 +7,6 @@ import { isLikely } from '../../readings/rain';
 import type { Reading } from '../../readings/reading';
 import { round } from '../../round';
 import { ERRAND_MIN } from '../2-needs/in-case';
-import { isSteady } from '../2-needs/warmth';
 import { startsInPocket } from './changes';
 import type { Listing, PlannedItem } from './items';
 
@@ -50,7 +49,7 @@ const warmSpell: Rule = ({ item, cause }, { day, changes, outfit }) => {
   const { pocket } = TRAITS[item];
   if (cause.kind !== 'cold' || !pocket || !staysOn || !outfit.wearing.get(item)!.worn[0])
     return false;
-  if (isSteady(leg) || leg.readings.some(isLikely)) return false;
+  if (day.steady[0] || leg.readings.some(isLikely)) return false;
 
   // A shell is unzipped, so only its own threshold counts. The rest must leave the skin bare.
   const thresholds = THRESHOLDS.filter(({ garment }) =>
