@@ -100,6 +100,17 @@ describe('an Idempotency-Key', () => {
     expect(await rider.remaining()).toBe(0);
   });
 
+  test('gets its first answer even when the weather or the route has since gone', async () => {
+    const server = await testServer();
+    const rider = await riderWithRoute(server);
+    const first = (await rider.forecast({}, key)).body;
+    server.setWeather({ error: true });
+    expect((await rider.forecast({}, key)).body).toEqual(first);
+    await rider.delete(`/routes/${first.routeId}`);
+    expect((await rider.forecast({}, key)).body).toEqual(first);
+    expect(await rider.remaining()).toBe(19);
+  });
+
   test('works again after a failure, is refused for another ride, and is each rider’s own', async () => {
     const server = await testServer();
     const [rider, other] = [await riderWithRoute(server), await riderWithRoute(server)];

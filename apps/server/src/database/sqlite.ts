@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect } from 'kysely';
+import { Kysely, SqliteDialect, type SqliteDatabase } from 'kysely';
+import { LRUCache } from 'lru-cache';
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Tables } from './schema';
@@ -7,11 +8,27 @@ import type { Tables } from './schema';
 const LOCK_WAIT_MS = 5000;
 const SCRUB_RETRY_MS = 1000;
 
+/** Preparing a write compiles its indexes and foreign keys too, which costs more than running it. */
+function reusingWrites(file: Sqlite.Database): SqliteDatabase {
+  const writes = new LRUCache<string, Sqlite.Statement>({ max: 200 });
+  return {
+    prepare(text) {
+      const statement = writes.get(text) ?? file.prepare(text);
+      if (!statement.reader) writes.set(text, statement);
+      return statement;
+    },
+    close: () => file.close(),
+    get inTransaction() {
+      return file.inTransaction;
+    },
+  };
+}
+
 export class SqliteStore extends Kysely<Tables> {
   private scrubRetry: NodeJS.Timeout | undefined;
 
   constructor(private readonly file: Sqlite.Database) {
-    super({ dialect: new SqliteDialect({ database: file }) });
+    super({ dialect: new SqliteDialect({ database: reusingWrites(file) }) });
   }
 
   /**

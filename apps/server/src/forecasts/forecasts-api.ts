@@ -47,16 +47,22 @@ export function forecastsApi(services: Services): Hono<Call> {
         idempotencyKey: checked(keySchema, c.req.header('idempotency-key') || undefined),
         request: JSON.stringify(request),
       };
-      const earlier = await earlierAnswer(db, rider.user.id, attempt, now());
-      if (earlier) return c.json(earlier, 201);
+      try {
+        const ride = await requestedRide(db, rider, request, now());
+        if (rider.user.plan === 'free' && quotaOf(rider, now()).remaining <= 0)
+          throw quotaExceeded();
 
-      const ride = await requestedRide(db, rider, request, now());
-      if (rider.user.plan === 'free' && quotaOf(rider, now()).remaining <= 0) throw quotaExceeded();
-
-      const forecast = await makeForecast(services, rider, ride, request);
-      // A rider who gave up waiting pays nothing.
-      if (await hasHungUp(c.env.incoming)) throw new ApiError('invalid', 'The call was cut off.');
-      return c.body(await saveForecast(db, rider, forecast, attempt, now()), 201, JSON_TEXT);
+        const forecast = await makeForecast(services, rider, ride, request);
+        // A rider who gave up waiting pays nothing.
+        if (await hasHungUp(c.env.incoming)) throw new ApiError('invalid', 'The call was cut off.');
+        return c.body(await saveForecast(db, rider, forecast, attempt, now()), 201, JSON_TEXT);
+      } catch (error) {
+        // Saving finds a repeat by its key. One refused before then still gets its first answer.
+        const earlier =
+          error instanceof ApiError && (await earlierAnswer(db, rider.user.id, attempt, now()));
+        if (!earlier) throw error;
+        return c.json(earlier, 201);
+      }
     })
     .get('/', async (c) => {
       const page = checked(pageQuerySchema, c.req.query());

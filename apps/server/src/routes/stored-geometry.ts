@@ -1,5 +1,6 @@
 import type { RideLayout } from '@cwg/advice';
 import type { Course, Direction } from '@cwg/contracts';
+import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/schema';
 import { ownRoute, routeNotFound } from './own-routes';
 import { rebuildRoute } from './rebuild';
@@ -11,6 +12,12 @@ export interface NamedRoute {
   name: string;
   timeZone: string;
 }
+
+/** Riders plan the same routes again and again. Keyed by the stored text, so never out of date. */
+const parsedLayouts = new LRUCache<string, RideLayout>({
+  max: 200,
+  memoMethod: (text) => JSON.parse(text) as RideLayout,
+});
 
 export async function storedLayout(
   db: Database,
@@ -25,7 +32,7 @@ export async function storedLayout(
     .select(['name', 'layout', 'version', 'time_zone'])
     .executeTakeFirstOrThrow(routeNotFound);
   if (version === GEOMETRY_VERSION)
-    return { name, timeZone: time_zone!, layout: JSON.parse(layout) };
+    return { name, timeZone: time_zone!, layout: parsedLayouts.memo(layout) };
   const rebuilt = await rebuildRoute(db, routeId);
   if (!rebuilt) return storedLayout(db, userId, routeId, direction);
   return { name, timeZone: rebuilt.timeZone, layout: rebuilt.layouts[direction] };

@@ -6,29 +6,33 @@ import { wholeHours } from './whole-hours';
 const YEAR_HOURS = 365.25 * 24;
 const WARMEST_HOUR_OF_YEAR = 200 * 24;
 
+function cycle(hours: number, sincePeak: number): number {
+  const turns = sincePeak / hours;
+  return Math.cos(2 * Math.PI * (turns - Math.round(turns)));
+}
+
 function sampleHour(lat: number, lon: number, time: number): WeatherHour {
   const hour = time / HOUR_MS;
-  const cycle = (hours: number, peak: number): number =>
-    Math.cos((2 * Math.PI * (hour - peak)) / hours);
   // Weather systems drift east, so neighbouring places get the same weather a little apart.
-  const drift = (hours: number): number => cycle(hours, 2 * lon + lat);
-  const noon = 12 - lon / 15;
+  const drift = hour - (2 * lon + lat);
+  const sinceNoon = hour - (12 - lon / 15);
 
-  const summer = cycle(YEAR_HOURS, WARMEST_HOUR_OF_YEAR) * Math.sin(lat * RADIANS);
-  const afternoon = cycle(24, noon + 3);
-  const shower = Math.max(0, 0.55 * drift(53) + 0.45 * drift(11));
-  const sun = Math.max(0, cycle(24, noon)) * Math.cos(lat * RADIANS) * (1 + 0.8 * summer);
-  const windKmh = 13 + 7 * drift(41) + 4 * afternoon;
+  const summer = cycle(YEAR_HOURS, hour - WARMEST_HOUR_OF_YEAR) * Math.sin(lat * RADIANS);
+  const afternoon = cycle(24, sinceNoon - 3);
+  const shower = Math.max(0, 0.55 * cycle(53, drift) + 0.45 * cycle(11, drift));
+  const sun = Math.max(0, cycle(24, sinceNoon)) * Math.cos(lat * RADIANS) * (1 + 0.8 * summer);
+  const windKmh = 13 + 7 * cycle(41, drift) + 4 * afternoon;
   return {
     time,
-    tempC: 29 - 0.33 * Math.abs(lat) + 10 * summer + 5 * afternoon + 3 * drift(97) - 2 * shower,
+    tempC:
+      29 - 0.33 * Math.abs(lat) + 10 * summer + 5 * afternoon + 3 * cycle(97, drift) - 2 * shower,
     windKmh,
     gustKmh: windKmh * (1.4 + 0.5 * shower),
-    windFromDeg: compassDegrees(250 + 80 * drift(71)),
-    precipProbPct: 90 * shower ** 1.5,
+    windFromDeg: compassDegrees(250 + 80 * cycle(71, drift)),
+    precipProbPct: 90 * shower * Math.sqrt(shower),
     precipMmH: 7 * Math.max(0, shower - 0.5),
     humidityPct: 66 - 14 * afternoon + 20 * shower,
-    uvIndex: 9 * sun ** 1.5 * (1 - 0.7 * shower),
+    uvIndex: 9 * sun * Math.sqrt(sun) * (1 - 0.7 * shower),
   };
 }
 
