@@ -88,6 +88,17 @@ describe('the Wear tab', () => {
     });
   });
 
+  test('says to keep on what comes off only at the foot of a later descent', () => {
+    const heights = through([15, 400], [20, 700], [23, 400], [45, 400], [55, 1100], [65, 400]);
+    const { stops, bySlot } = viewOf({
+      course: courseOf(northbound(100, heights)),
+      tempC: (_hours, km) => (km > 26 && km < 52 ? 10 : 18),
+    });
+    expect(stops[0].notes).toContain('After the one at km 20, keep vest and arm warmers on.');
+    expect(stops.at(-1).lines[0]).toMatch(/^Take off vest, .*arm warmers/);
+    expect(bySlot[0].items.find(({ item }) => item === 'vest').timing).toMatch(/^on at /);
+  });
+
   test('shows a mere chance of rain as "if it rains", with no stop', () => {
     const { bySlot, stops } = viewOf({ precipProbPct: 30 });
     expect([bySlot.at(-1).items[0].timing, stops]).toEqual(['if it rains', []]);

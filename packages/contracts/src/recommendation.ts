@@ -44,6 +44,8 @@ const changeSchema = z.object({
   /** A shell that follows a shower, which makes no stop of its own. */
   forRain: flag,
   forDescent: flag,
+  /** It goes on for a descent, and the cold or the rain keeps it on beyond the bottom. */
+  staysOn: flag,
   landmark: ifReadable(z.enum(['top', 'bottom', 'pause'])),
   /** On the ride home, from whose start `km` then counts. */
   rideHome: flag,

@@ -73,7 +73,8 @@ export const adviceStrings = {
       `${items} on for the descent at ${place}`,
     onlyAt: (items: string, places: string): string => `${items} only at ${places}.`,
     offAtBottom: 'Off again at the bottom.',
-    keepOn: (items: string, place: string): string =>
+    keepOn: (items: string): string => `Afterwards, keep ${items} on.`,
+    keepOnAfter: (items: string, place: string): string =>
       `After the one at ${place}, keep ${items} on.`,
     notOwned: 'I don’t own this',
     nowNotOwned: 'Unticked in Preferences, so later forecasts will do without it.',

@@ -1,7 +1,7 @@
 import { GARMENTS, instantOf, type Change, type Garment } from '@cwg/contracts';
 import { TRAITS } from '../../garments/traits';
 import { ever, type Day, type When } from '../day';
-import type { Outfit } from './dress';
+import type { Outfit, Wearing } from './dress';
 import { isClothing } from './wearing';
 
 const POCKETS_HOLD = 4;
@@ -29,10 +29,19 @@ function changeAt(day: Day, place: number, item: Garment, action: Change['action
   };
 }
 
+/** Whether the spell for which a garment goes on here has a use for it off the descents too. */
+function staysOn({ stretches }: Day, { worn, asLayer, forRain }: Wearing, place: number): boolean {
+  for (let at = place; worn[at] && stretches[at]!.leg === stretches[place]!.leg; at++) {
+    if (!stretches[at]!.isDescent && (asLayer?.[at] || forRain?.[at])) return true;
+  }
+  return false;
+}
+
 /** What goes on and comes off at the start of a stretch. */
 export function changesAt(day: Day, { wearing }: Outfit, place: number): PlannedChange[] {
   const changes: PlannedChange[] = [];
-  wearing.forEach(({ worn, asLayer, forRain }, item) => {
+  wearing.forEach((own, item) => {
+    const { worn, asLayer, forRain } = own;
     const isOn = worn[place]!;
     if (isOn === worn[place - 1]) return;
     const follows = (when: When | undefined): boolean =>
@@ -40,7 +49,9 @@ export function changesAt(day: Day, { wearing }: Outfit, place: number): Planned
     const change = changeAt(day, place, item, isOn ? 'on' : 'off');
     const isNewLeg = day.stretches[place]!.leg !== day.stretches[place - 1]!.leg;
     if (follows(asLayer) || isNewLeg) changes.push(change);
-    else changes.push({ ...change, [follows(forRain) ? 'forRain' : 'forDescent']: true });
+    else if (follows(forRain)) changes.push({ ...change, forRain: true });
+    else
+      changes.push({ ...change, forDescent: true, staysOn: staysOn(day, own, place) || undefined });
   });
   const order = ({ action, item }: PlannedChange): number =>
     (action === 'on' ? GARMENTS.length : 0) + GARMENTS.indexOf(item);

@@ -39,13 +39,9 @@ function isWornAt(item: string, at: string, changes: readonly Change[]): boolean
 }
 
 function comesOffAtBottom(on: Change, changes: readonly Change[]): boolean {
-  return changes.find(({ item, at }) => item === on.item && at > on.at)?.landmark === 'bottom';
-}
-
-/** Whether what goes on at a top is still worn when the rider next changes. */
-export function outlastsDescent(on: Change, changes: readonly Change[]): boolean {
-  const changesAgain = changes.some(({ at, rideHome }) => at > on.at && rideHome === on.rideHome);
-  return changesAgain && !comesOffAtBottom(on, changes);
+  return (
+    !on.staysOn && !!changes.find(({ item, at }) => item === on.item && at > on.at)?.forDescent
+  );
 }
 
 /** All the descents of a leg as one instruction. `ons` are the changes at their tops. */
@@ -64,8 +60,10 @@ function descents(ons: readonly Change[], changes: readonly Change[], figures: F
       exceptions.set(places, [...(exceptions.get(places) ?? []), item]);
   }
   const keptOn = tops.flatMap((top) => {
-    const kept = itemsOf(ons.filter((on) => on.at === top.at && outlastsDescent(on, changes)));
-    return kept.length > 0 ? words.keepOn(garmentList(kept), figures.place(top.km)) : [];
+    const kept = itemsOf(ons.filter((on) => on.at === top.at && on.staysOn));
+    if (kept.length === 0) return [];
+    const items = garmentList(kept);
+    return tops.length > 1 ? words.keepOnAfter(items, figures.place(top.km)) : words.keepOn(items);
   });
   return {
     at: tops[0]!.at,
@@ -84,11 +82,12 @@ function descents(ons: readonly Change[], changes: readonly Change[], figures: F
 /** What changes on the way, in ride order. */
 export function stopsView(all: readonly Change[], figures: Figures): StopView[] {
   const changes = all.filter(({ ifRain }) => !ifRain);
-  // What was on before its descent has no place in the instruction, so its coming off is told.
-  const isInstructed = (change: Change): boolean =>
-    !!change.forDescent &&
-    (change.action === 'on' ||
-      !!changes.findLast(({ item, at }) => item === change.item && at < change.at)?.forDescent);
+  // The instruction takes off only what it put on at that descent's top. The rest is a stop.
+  const isInstructed = (change: Change): boolean => {
+    if (!change.forDescent) return false;
+    const before = changes.findLast(({ item, at }) => item === change.item && at < change.at);
+    return change.action === 'on' || (!!before?.forDescent && !before.staysOn);
+  };
   const others = changes.filter((change) => !isInstructed(change));
   const stops = [...new Set(others.map(({ at }) => at))].map((time) =>
     stopAt(

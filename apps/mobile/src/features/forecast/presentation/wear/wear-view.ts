@@ -7,7 +7,7 @@ import {
   type RecommendedItem,
 } from '@cwg/contracts';
 import { strings } from '@/localization/strings';
-import { outlastsDescent, stopsView, type StopView } from './stops-view';
+import { stopsView, type StopView } from './stops-view';
 
 const words = strings.wear;
 
@@ -32,18 +32,13 @@ export interface WearView {
   stops: StopView[];
 }
 
-function timingOf(
-  { cause }: RecommendedItem,
-  first: Change,
-  changes: readonly Change[],
-  figures: Figures,
-): string | null {
+function timingOf({ cause }: RecommendedItem, first: Change, figures: Figures): string | null {
   if (first.rideHome) return first.action === 'on' ? words.homeOnly : null;
   if (first.ifRain) {
     // A jacket that is only carried through sure rain is for getting cold, not for getting wet.
     return cause && 'precipMmH' in cause && cause.kind !== 'rain' ? words.ifRain : words.inCase;
   }
-  if (first.forDescent && first.action === 'on' && !outlastsDescent(first, changes)) {
+  if (first.forDescent && first.action === 'on' && !first.staysOn) {
     return words.forDescents;
   }
   return words.change[first.action](figures.time(first.at));
@@ -70,7 +65,7 @@ export function wearView(stored: Recommendation, figures: Figures): WearView {
 
   const views = items.map((item): ItemView => {
     const first = changes.find((change) => change.item === item.item);
-    const timing = first ? timingOf(item, first, changes, figures) : null;
+    const timing = first ? timingOf(item, first, figures) : null;
     return { ...item, timing, packing: packingOf(item, first) };
   });
   const grouped = <Key extends string>(
