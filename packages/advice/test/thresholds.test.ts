@@ -382,6 +382,15 @@ describe('sun and dark', () => {
     expect(rideAdvice({ uvIndex: 2, durationMin: 300 }).extras).toEqual([]);
   });
 
+  test('sunscreen is taken along when the sun comes over two hours after the start', () => {
+    const noteWithSunFrom = (hour) =>
+      rideAdvice({ km: 125, uvIndex: (hours) => 3 + 5 * (hours - hour) }).items.find(
+        ({ item }) => item === 'sunscreen',
+      ).note;
+    expect(noteWithSunFrom(2.2)).toBeUndefined();
+    expect(noteWithSunFrom(2.4)).toBe('Take it along, and put it on by 11:12.');
+  });
+
   // At 47° N, 8° E on this day the sun rises at 03:32 and sets at 19:24 UTC.
   test.each([
     ['18:20', undefined],

@@ -75,7 +75,7 @@ export const remarkSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('one-shell'), other: garmentSchema }),
   z.object({ kind: z.literal('near-the-line'), other: garmentSchema }),
   z.object({ kind: z.literal('also-descending'), feelsLikeC: z.number() }),
-  z.object({ kind: z.enum(['warm-from', 'warm-until']), at: instant }),
+  z.object({ kind: z.enum(['warm-from', 'warm-until', 'sun-from']), at: instant }),
   z.object({
     kind: z.literal('everyday'),
     clothes: z.array(z.enum(['raincoat', 'coat', 'light-jacket', 'trousers', 'gloves', 'hat'])),

@@ -56,6 +56,8 @@ export function remarkInWords(item: Garment, remark: Remark, figures: Figures): 
       return isShell(item)
         ? `Warm at first: leave it unzipped until about ${figures.time(remark.at)}.`
         : `Warm at first: you can do without until about ${figures.time(remark.at)}.`;
+    case 'sun-from':
+      return `Take it along, and put it on by ${figures.time(remark.at)}.`;
     case 'everyday': {
       const clothes = inWords(remark.clothes.map((one) => EVERYDAY[one])) || 'everyday clothes';
       return `${capitalised(clothes)} will do for a ride this short.`;

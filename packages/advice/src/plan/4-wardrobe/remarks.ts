@@ -1,5 +1,5 @@
-import { instantOf, type Garment, type Remark } from '@cwg/contracts';
-import { asks, limitOf, THRESHOLDS } from '../../garments/thresholds';
+import { HOUR_MS, instantOf, type Garment, type Remark } from '@cwg/contracts';
+import { asks, limitOf, SUN, THRESHOLDS } from '../../garments/thresholds';
 import { isShell, TRAITS } from '../../garments/traits';
 import { lowest } from '../../readings/extremes';
 import { minutesWhere } from '../../readings/leg-readings';
@@ -12,6 +12,7 @@ import type { Listing, PlannedItem } from './items';
 
 const NEAR_THE_LINE_C = 1;
 const CLEARLY_WARM = { byC: 3, forMin: 30 } as const;
+const SUNSCREEN_LASTS_MS = 2 * HOUR_MS;
 /** By the lowest real-feel with the rider's offset. Colder than the last, it takes proper kit. */
 const EVERYDAY = [
   { fromC: 16, clothes: [] },
@@ -78,6 +79,16 @@ const alsoDescending: Rule = ({ item, cause }, { outfit, changes }) => {
   return feels.length > 0 && { kind: 'also-descending', feelsLikeC: Math.min(...feels) };
 };
 
+/** Sunscreen put on at the door would have worn off before the sun comes. */
+const lateSun: Rule = ({ item }, { day }) => {
+  if (item !== 'sunscreen') return false;
+  const sunny = day.stretches.find(
+    ({ first, last }) => Math.max(first.uvIndex, last.uvIndex) >= SUN.moderateUv,
+  );
+  const isLate = sunny && sunny.first.time - day.legs[0]!.leg.startAt > SUNSCREEN_LASTS_MS;
+  return isLate && { kind: 'sun-from', at: instantOf(sunny.first.time) };
+};
+
 function everyday({ day }: Listing): Remark | undefined {
   if (day.legs.some(({ leg }) => leg.ridingMin >= ERRAND_MIN)) return undefined;
   const readings = day.legs.flatMap((leg) => [...leg.readings, ...leg.samples]);
@@ -96,7 +107,9 @@ export function withRemarks(items: readonly PlannedItem[], listing: Listing): Pl
   return items.map((item) => {
     if (item.coveredBy) return item;
     const remarks = [
-      ...[oneShell, nearTheLine, warmSpell, alsoDescending].map((rule) => rule(item, listing)),
+      ...[oneShell, nearTheLine, warmSpell, alsoDescending, lateSun].map((rule) =>
+        rule(item, listing),
+      ),
       item === lead && everyday(listing),
     ].filter((remark) => !!remark);
     return { ...item, remarks: [...item.remarks, ...remarks] };
