@@ -42,7 +42,7 @@ export function fetchPlannedRides(): Promise<NextRide> {
   return fetchAs(nextRideSchema, { url: '/forecasts/next' });
 }
 
-export async function sendFeedback(id: string, felt: Feedback): Promise<Preferences> {
+export async function requestFeedback(id: string, felt: Feedback): Promise<Preferences> {
   const call =
     felt === 'skipped'
       ? { url: `${addressOf(id)}/skipped` }

@@ -4,7 +4,7 @@ import type { RideExtent, RideWeather } from '../../weather-source';
 import { wholeHours } from '../../whole-hours';
 import { locate } from '../runs/grid-geometry';
 import { isSameModel, leadHour, type Run } from '../runs/runs';
-import { coverageOf, COVERAGES, type Coverage } from '../runs/timeline';
+import { coverageOf, COVERAGES, type RunCoverage } from '../runs/timeline';
 import type { StoredField } from '../store/layout';
 import { StoreFailure } from '../store/read-stored';
 import { covers, weatherAt, type Frame } from './frame';
@@ -38,7 +38,7 @@ function* covering(
   readers: readonly RunReader[],
   from: number,
   to: number,
-  accepted: readonly Coverage[],
+  accepted: readonly RunCoverage[],
 ): Generator<RunReader> {
   for (const coverage of accepted) {
     for (const reader of readers) {

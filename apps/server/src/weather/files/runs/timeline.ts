@@ -48,10 +48,10 @@ export async function buildTimeline<F extends Field>(
  * the rain is unknown: more files may be on their way.
  */
 export const COVERAGES = ['full', 'doubtful', 'ending'] as const;
-export type Coverage = (typeof COVERAGES)[number];
+export type RunCoverage = (typeof COVERAGES)[number];
 
 /** Null unless every essential quantity is known from the first hour to the last. */
-export function coverageOf(timeline: Timeline, first: number, last: number): Coverage | null {
+export function coverageOf(timeline: Timeline, first: number, last: number): RunCoverage | null {
   const isEnding = last === timeline.lastHour;
   let isDoubtful = false;
   for (const quantity of ESSENTIALS) {
