@@ -88,6 +88,17 @@ describe('the Wear tab', () => {
     });
   });
 
+  test('does not take off at the bottom what was on before the top', () => {
+    const heights = through([0, 400], [10, 1100], [20, 400], [60, 400], [70, 1100], [80, 400]);
+    const { stops } = viewOf({
+      course: courseOf(northbound(100, heights)),
+      tempC: (_hours, km) => (km < 35 ? 11 : 21),
+    });
+    const { lines, notes } = stops.find(({ heading }) => heading === 'Descents');
+    expect(lines[0]).toMatch(/arm warmers.* on for each descent: km 10 and 70$/);
+    expect(notes).toContain('At the bottom, take off only what you put on at the top.');
+  });
+
   test('says to keep on what comes off only at the foot of a later descent', () => {
     const heights = through([15, 400], [20, 700], [23, 400], [45, 400], [55, 1100], [65, 400]);
     const { stops, bySlot } = viewOf({

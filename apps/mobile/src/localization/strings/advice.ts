@@ -73,6 +73,7 @@ export const adviceStrings = {
       `${items} on for the descent at ${place}`,
     onlyAt: (items: string, places: string): string => `${items} only at ${places}.`,
     offAtBottom: 'Off again at the bottom.',
+    onlyAddedOffAtBottom: 'At the bottom, take off only what you put on at the top.',
     keepOn: (items: string): string => `Afterwards, keep ${items} on.`,
     keepOnAfter: (items: string, place: string): string =>
       `After the one at ${place}, keep ${items} on.`,

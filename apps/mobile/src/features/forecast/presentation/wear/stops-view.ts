@@ -65,6 +65,10 @@ function descents(ons: readonly Change[], changes: readonly Change[], figures: F
     const items = garmentList(kept);
     return tops.length > 1 ? words.keepOnAfter(items, figures.place(top.km)) : words.keepOn(items);
   });
+  const isOnAlready = (item: string, { at }: Change): boolean =>
+    isWornAt(item, at, changes) && !ons.some((on) => on.item === item && on.at === at);
+  const someOnAlready = tops.some((top) => kit.some((item) => isOnAlready(item, top)));
+  const atBottom = someOnAlready ? words.onlyAddedOffAtBottom : words.offAtBottom;
   return {
     at: tops[0]!.at,
     heading: tops[0]!.rideHome ? words.descentsHome : words.descents,
@@ -73,7 +77,7 @@ function descents(ons: readonly Change[], changes: readonly Change[], figures: F
       ...[...exceptions].map(([places, items]) =>
         words.onlyAt(capitalised(garmentList(items)), places),
       ),
-      ...(ons.some((on) => comesOffAtBottom(on, changes)) ? [words.offAtBottom] : []),
+      ...(ons.some((on) => comesOffAtBottom(on, changes)) ? [atBottom] : []),
       ...keptOn,
     ],
   };
