@@ -1,6 +1,7 @@
 import { instantOf, type ForecastLeg } from '@cwg/contracts';
 import { drawbacksOf, type Drawbacks } from './cautions/better-start';
 import { cautionsFor, type PlannedCaution } from './cautions/cautions';
+import { weatherHazards } from './cautions/weather-hazards';
 import type { PointForecast } from './hourly-weather';
 import { planFor, type Plan } from './plan/plan';
 import { readLeg, type LegReadings } from './readings/leg-readings';
@@ -42,11 +43,14 @@ function asForecast(readings: LegReadings): ForecastLeg {
 /** For each leg, `forecasts` answers its `weatherRequests`, in the same order. */
 export function advise(ride: Ride, forecasts: readonly (readonly PointForecast[])[]): Advice {
   const legs = ride.legs.map((leg, index) => readLeg(leg, ride, forecasts[index]!));
-  const { missing, ...plan } = planFor(legs, ride.preferences.ownedItems);
+  const { items, changes, takeBag, missing } = planFor(legs, ride.preferences.ownedItems);
+  const hazards = legs.map((leg) => weatherHazards(leg, ride.effort));
   return {
-    ...plan,
+    items,
+    changes,
+    takeBag,
     legs: legs.map(asForecast),
-    cautions: cautionsFor(legs, ride.effort, missing),
-    drawbacks: drawbacksOf(legs[0]!, ride.effort),
+    cautions: cautionsFor(legs, hazards, missing),
+    drawbacks: drawbacksOf(legs[0]!, hazards[0]!),
   };
 }

@@ -61,12 +61,13 @@ export function timeRide(
   out: LegPlan,
   home?: Pick<LegPlan, 'layout' | 'startAt'>,
 ): Ride {
+  const { effort, preferences } = rider;
   const first = timeLeg(out, rider);
-  if (!home) return { ...rider, legs: [first] };
+  if (!home) return { effort, preferences, legs: [first] };
   // A chosen duration tells us the rider's pace, which the hills of the way back then stretch.
   const stretched = (first.durationMin * home.layout.hillFactor) / out.layout.hillFactor;
   const durationMin = first.durationIsDefault ? undefined : Math.max(1, Math.round(stretched));
-  return { ...rider, legs: [first, timeLeg({ ...home, durationMin }, rider)] };
+  return { effort, preferences, legs: [first, timeLeg({ ...home, durationMin }, rider)] };
 }
 
 /** The same leg, started later by this much. */

@@ -1,6 +1,8 @@
 import { GARMENTS, recommendationSchema } from '@cwg/contracts';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { weatherHazards } from '../src/cautions/weather-hazards';
+import { glimpseOf } from '../src/readings/glimpse';
 import {
   anyWardrobe as someItems,
   between,
@@ -138,6 +140,25 @@ test('a wetter forecast never gives less rain cover', () => {
     }),
     { ...RUNS, numRuns: RUNS.numRuns / 2 },
   );
+});
+
+test('a glimpse of a leg shows only readings and hazards that the whole leg has', () => {
+  const weatherOf = ({ time, km, tempC, feelsLikeC }) => [time, km, tempC, feelsLikeC].join();
+  const kindsOn = (leg, effort) =>
+    weatherHazards(leg, effort).map(({ kind }) => kind.replace('crosswind', 'wind'));
+  const glimpsed = [...fullDays, ...anyDays].flatMap(({ ride, forecasts, read }) => {
+    const [whole] = read();
+    const glimpse = glimpseOf(whole.leg, ride, forecasts[0]);
+    const ends = glimpse.stretches.flatMap(({ first, last }) => [first, last]);
+    expect(glimpse.readings).toEqual(expect.arrayContaining(ends));
+    expect(whole.readings.map(weatherOf)).toEqual(
+      expect.arrayContaining(glimpse.readings.map(weatherOf)),
+    );
+    const kinds = kindsOn({ ...glimpse, waiting: [] }, ride.effort);
+    expect(kindsOn(whole, ride.effort)).toEqual(expect.arrayContaining(kinds));
+    return kinds;
+  });
+  expect(glimpsed).toContain('wet-cold');
 });
 
 test('no value is NaN, and the advice fits its contract', () => {

@@ -1,16 +1,18 @@
-import { HOUR_MS, MINUTE_MS, startTimeProblem, type Avoided, type Effort } from '@cwg/contracts';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  startTimeProblem,
+  type Avoided,
+  type Effort,
+  type Hazard,
+} from '@cwg/contracts';
 import type { PointForecast } from '../hourly-weather';
 import { needsRainJacket } from '../plan/2-needs/rain-shells';
 import { darkMinutes } from '../readings/darkness';
 import { highest } from '../readings/extremes';
+import { glimpseOf } from '../readings/glimpse';
 import { WeatherGap } from '../readings/interpolate';
-import {
-  readLeg,
-  readRoad,
-  readSpots,
-  type LegReadings,
-  type RoadReadings,
-} from '../readings/leg-readings';
+import { readLeg, readRoad, type LegReadings, type RoadReadings } from '../readings/leg-readings';
 import { isLikely, isWet, wetness } from '../readings/rain';
 import { delayed, type Ride } from '../ride';
 import { advisesAgainstRiding } from './cautions';
@@ -36,8 +38,7 @@ export interface Drawbacks {
   darkMin: number;
 }
 
-export function drawbacksOf(leg: LegReadings, effort: Effort): Drawbacks {
-  const hazards = weatherHazards(leg, effort);
+export function drawbacksOf(leg: LegReadings, hazards: readonly Hazard[]): Drawbacks {
   const avoidable: Drawbacks['avoidable'] = hazards.map(({ kind }) => kind as WeatherHazard);
   if (needsRainJacket(leg)) avoidable.push('rain-gear');
   const wettest = highest([...leg.readings, ...leg.samples], (one) => one.precipProbPct);
@@ -94,10 +95,11 @@ export function betterStart(
     const leg = delayed(out, delay);
     try {
       // Most other starts are no better, which far less than the whole leg shows.
-      for (const read of [readSpots, readRoad]) {
+      for (const read of [glimpseOf, readRoad]) {
         if (avoidsNothing(planned, read(leg, ride, forecasts), ride.effort)) return undefined;
       }
-      const other = drawbacksOf(readLeg(leg, ride, forecasts), ride.effort);
+      const whole = readLeg(leg, ride, forecasts);
+      const other = drawbacksOf(whole, weatherHazards(whole, ride.effort));
       const avoids = gainOf(planned, other);
       return avoids && { startAt, avoids };
     } catch (error) {

@@ -2,13 +2,11 @@ import {
   HOUR_MS,
   instantOf,
   type Caution,
-  type Effort,
   type Garment,
   type Hazard,
   type WeatherOrigin,
 } from '@cwg/contracts';
 import type { LegReadings } from '../readings/leg-readings';
-import { weatherHazards } from './weather-hazards';
 
 const OLD_RUN_HOURS = 24;
 const WORTH_MENTIONING_MIN = 5;
@@ -55,13 +53,14 @@ function noHeights({ leg, weatherHasHeights }: LegReadings): Hazard[] {
   return weatherHasHeights ? [] : [{ kind: 'no-heights', of: 'weather' }];
 }
 
+/** `weatherHazards` has those of each leg. */
 export function cautionsFor(
   legs: readonly LegReadings[],
-  effort: Effort,
+  weatherHazards: readonly Hazard[][],
   missing: Garment[],
 ): PlannedCaution[] {
   const onLegs = legs.flatMap((leg, index) =>
-    [...weatherHazards(leg, effort), ...longerThanPlanned(leg)].map((one) => cautionOf(one, index)),
+    [...weatherHazards[index]!, ...longerThanPlanned(leg)].map((one) => cautionOf(one, index)),
   );
   const others = noHeights(legs[0]!);
   if (missing.length > 0) others.push({ kind: 'missing-item', items: missing });

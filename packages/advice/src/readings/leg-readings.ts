@@ -13,7 +13,6 @@ import { surroundingsOf, type Surroundings } from './surroundings';
 /** After a stop this long, the rider sets off cold. */
 export const LONG_PAUSE_MIN = 20;
 const WARM_UP_MS = 10 * MINUTE_MS;
-const SPOT_EVERY = 8;
 
 /** A passage of the ride clock, with the plan's reading at each of its ends. */
 export interface Stretch {
@@ -53,7 +52,11 @@ function readSamples(leg: Leg, rider: Rider, forecasts: readonly PointForecast[]
   );
 }
 
-function motionOn({ road }: Passage, { effort, preferences }: Rider, settingOff: boolean): Motion {
+export function motionOn(
+  { road }: Passage,
+  { effort, preferences }: Rider,
+  settingOff: boolean,
+): Motion {
   const flatKmh = preferences[SPEED_FIELD[effort]];
   const coasting = road.terrain === 'descent';
   const pedallingKmh = Math.min(flatKmh / road.slowness, Math.max(flatKmh, DESCENT_KMH));
@@ -82,20 +85,6 @@ function readStretches(leg: Leg, rider: Rider, forecasts: readonly PointForecast
     previous = { first, last, minutes: (toTime - fromTime) / MINUTE_MS, pauseMin, isDescent };
     return previous;
   });
-}
-
-/** A few of the plan's readings, for their weather and real-feel only. */
-export function readSpots(
-  leg: Leg,
-  rider: Rider,
-  forecasts: readonly PointForecast[],
-): RoadReadings {
-  const readings = leg.clock
-    .filter((_, index) => index % SPOT_EVERY === 0)
-    .map((passage) =>
-      takeReading(forecasts, passage.to, passage.toTime, motionOn(passage, rider, false)),
-    );
-  return { stretches: [], readings };
 }
 
 export function readRoad(

@@ -19,16 +19,18 @@ export function wordAdvice(advice: Wordable, figures: Figures): Recommendation {
     items: advice.items.map((listed) => {
       const { item, cause, remarks, reason = '', note } = listed;
       if (!isGarment(item)) return { ...listed, reason };
-      return {
-        ...listed,
+      // V8 takes ten times as long to add a field after a spread.
+      return Object.assign({}, listed, {
         reason: cause ? reasonFor(item, cause, figures) : reason,
         note: remarks ? noteFor(item, listed, figures) : note,
-      };
+      });
     }),
     changes: advice.changes,
     cautions: advice.cautions.map((caution) => {
       const { cause, rideHome = false, message = '' } = caution;
-      return { ...caution, message: cause ? cautionFor(cause, rideHome, figures) : message };
+      return Object.assign({}, caution, {
+        message: cause ? cautionFor(cause, rideHome, figures) : message,
+      });
     }),
     takeBag: advice.takeBag || undefined,
   };

@@ -61,9 +61,10 @@ function coreNeed(day: Day, item: CoreItem, needs: readonly Need[], swaps: Swaps
 
 /** A vest or jacket that comes along anyway turns the drizzle, and goes on at a stop like any layer. */
 function drizzleOnLayers(needs: readonly Need[]): Need[] {
-  if (!needs.some(({ part }) => part === 'trunk')) return [...needs];
+  const isDrizzle = ({ part, role }: Need): boolean => part === 'drizzle' && role === 'shower';
+  if (!needs.some(isDrizzle) || !needs.some(({ part }) => part === 'trunk')) return [...needs];
   return needs.flatMap((need) =>
-    need.part === 'drizzle' && need.role === 'shower'
+    isDrizzle(need)
       ? [
           { ...need, role: 'spare', remark: undefined },
           { ...need, role: 'layer', remark: undefined, garment: 'vest', part: 'trunk' },
@@ -75,7 +76,8 @@ function drizzleOnLayers(needs: readonly Need[]): Need[] {
 /** All that the day asks for, and on which stretches. */
 export function needsOf(day: Day, core: CoreList, owned: ReadonlySet<Garment>): Need[] {
   const swaps = practicalSwaps(day, core, owned);
-  const asked = day.legs.flatMap((_, leg) => RULES.flatMap((rule) => rule(day, leg)));
+  const asked: Need[] = [];
+  for (const leg of day.legs.keys()) for (const rule of RULES) asked.push(...rule(day, leg));
   const listed = [...core.values()].flatMap((item) => coreNeed(day, item, asked, swaps));
   const wanted = [...asked.filter(({ when }) => ever(when)), ...listed];
   return madePractical(day, drizzleOnLayers(wanted), swaps, core, owned);

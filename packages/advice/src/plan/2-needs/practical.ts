@@ -24,7 +24,7 @@ function workingReadings({ legs }: Day, leg: number): Reading[] {
 
 /** Which awkward garments give way to ones that can come off, on a day that needs them in part. */
 export function practicalSwaps(day: Day, core: CoreList, owned: ReadonlySet<Garment>): Swaps {
-  const readings = day.legs.flatMap((_, leg) => workingReadings(day, leg));
+  const readings = workingReadings(day, 0).concat(day.legs[1] ? workingReadings(day, 1) : []);
   const lowC = coldest(readings).effectiveC;
   const varies = day.legs.length > 1 || !day.steady[0];
   const highC = varies ? warmest(readings).effectiveC : -Infinity;
@@ -54,11 +54,11 @@ function staysSoaked(day: Day, needs: readonly Need[]): boolean {
   );
 }
 
-function swapped(need: Need, swaps: Swaps, soaked: boolean): Need[] {
+function swapped(need: Need, swaps: Swaps, soaked: boolean): Need | null {
   const swap = (isFromPocket(need) && FROM_A_POCKET[need.garment]) || swaps[need.garment];
-  if (!swap) return isFromPocket(need) && !TRAITS[need.garment].pocket ? [] : [need];
-  if (need.cause.kind === 'wet-cold') return soaked ? [need] : [];
-  return [{ ...need, garment: swap, part: TRAITS[swap].part }];
+  if (!swap) return isFromPocket(need) && !TRAITS[need.garment].pocket ? null : need;
+  if (need.cause.kind === 'wet-cold') return soaked ? need : null;
+  return { ...need, garment: swap, part: TRAITS[swap].part };
 }
 
 /** Nobody carries a jacket all day for the ten minutes after a café. */
@@ -103,7 +103,9 @@ export function madePractical(
   owned: ReadonlySet<Garment>,
 ): Need[] {
   const soaked = staysSoaked(day, needs);
-  const removable = withLightRestarts(needs).flatMap((need) => swapped(need, swaps, soaked));
+  const removable = withLightRestarts(needs)
+    .map((need) => swapped(need, swaps, soaked))
+    .filter((need) => need !== null);
   const duties = doubleDuties(day, removable, core, owned);
   return removable.map((need) => {
     const garment = duties[need.garment];

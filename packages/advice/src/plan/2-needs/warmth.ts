@@ -48,15 +48,17 @@ function layersFor(
     effectiveC: coldest(readings).effectiveC,
     withoutEffortC: lowest(readings, (one) => one.withoutEffortC).withoutEffortC,
   };
-  return THRESHOLDS.filter((threshold) => asks(threshold, chill)).flatMap((threshold) => {
+  const needs: Need[] = [];
+  for (const threshold of THRESHOLDS.filter((one) => asks(one, chill))) {
     const warmer = nextWarmer(threshold);
     const isAsking = (reading: Reading): boolean =>
       asks(threshold, reading) && !(warmer && asks(warmer, reading));
     const asking = readings.filter(isAsking);
-    if (asking.length === 0) return [];
+    if (asking.length === 0) continue;
     const cause = causeOf(threshold, asking, role);
-    return needFor(threshold.garment, { role, leg, when: whenFor(isAsking), cause });
-  });
+    needs.push(needFor(threshold.garment, { role, leg, when: whenFor(isAsking), cause }));
+  }
+  return needs;
 }
 
 /** Those of the descents that are long enough to chill this part of the body. */

@@ -38,11 +38,15 @@ function stopsOnLeg(
   ruledOut: readonly number[],
 ): number[] {
   const ladders = laddersOf(day, leg, needs, owned);
-  if (ladders.length === 0) return [];
   const { stretches } = day;
   const start = stretches.findIndex((stretch) => stretch.leg === leg);
   const end = start + day.legs[leg]!.stretches.length;
-  const mostStops = Math.ceil(day.legs[leg]!.leg.ridingMin / MINUTES_PER_STOP);
+  // Stops cannot save more than riding without any would cost.
+  const mostStops = Math.min(
+    Math.ceil(day.legs[leg]!.leg.ridingMin / MINUTES_PER_STOP),
+    Math.floor(overdressingFrom(ladders, start, end)[end]! / HANDY_STOP_PRICE),
+  );
+  if (mostStops === 0) return [];
   const isFree = (place: number): boolean => place === end || stretches[place]!.setsOff;
   const prices = Array.from({ length: end + 1 }, (_, place) =>
     place <= start || isFree(place) ? 0 : priceAt(day, place, needs),

@@ -48,10 +48,10 @@ export function changesAt(day: Day, { wearing }: Outfit, place: number): Planned
       when?.[place] === isOn && when[place - 1] !== isOn;
     const change = changeAt(day, place, item, isOn ? 'on' : 'off');
     const isNewLeg = day.stretches[place]!.leg !== day.stretches[place - 1]!.leg;
-    if (follows(asLayer) || isNewLeg) changes.push(change);
-    else if (follows(forRain)) changes.push({ ...change, forRain: true });
-    else
-      changes.push({ ...change, forDescent: true, staysOn: staysOn(day, own, place) || undefined });
+    changes.push(change);
+    if (follows(asLayer) || isNewLeg) return;
+    change[follows(forRain) ? 'forRain' : 'forDescent'] = true;
+    if (change.forDescent && staysOn(day, own, place)) change.staysOn = true;
   });
   const order = ({ action, item }: PlannedChange): number =>
     (action === 'on' ? GARMENTS.length : 0) + GARMENTS.indexOf(item);

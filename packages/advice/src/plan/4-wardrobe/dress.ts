@@ -48,9 +48,11 @@ interface Use {
 
 /** When each garment of one part of the body is on for each of its needs. */
 function usesOf(day: Day, jobs: readonly Job[]): Use[] {
-  const uses = jobs.flatMap(({ need, way }) =>
-    way.garments.map((garment) => ({ garment, need, when: keptOn(day, garment, need.when) })),
-  );
+  const uses: Use[] = [];
+  for (const { need, way } of jobs) {
+    for (const garment of way.garments)
+      uses.push({ garment, need, when: keptOn(day, garment, need.when) });
+  }
   return uses
     .map((use) => {
       const others = uses.filter(({ garment }) => TRAITS[garment].insteadOf?.includes(use.garment));
@@ -91,12 +93,13 @@ export function dress({ day, core, needs, owned }: Dressing, stops: When): Outfi
     if (ofPart.length === 0) continue;
     const before = new Set(uses.map(({ garment }) => garment));
     const taken = new Set(before);
-    const picked = ofPart.flatMap((need): Job[] => {
+    const picked: Job[] = [];
+    for (const need of ofPart) {
       const way = pickFor(need, owned, { before, taken });
       for (const garment of way?.garments ?? []) taken.add(garment);
-      if (!way) unmet.push(need);
-      return way ? [{ need, way, garments: way.garments }] : [];
-    });
+      if (way) picked.push({ need, way, garments: way.garments });
+      else unmet.push(need);
+    }
     const own = usesOf(day, picked);
     uses.push(...own);
     for (const job of picked) {

@@ -168,11 +168,11 @@ export function listItems(listing: Listing): { items: PlannedItem[]; missing: Ga
     .filter((garment) => !outfit.wearing.has(garment))
     .map((garment) => coverOf(garment, listing));
 
-  const items = GARMENTS.flatMap((garment) => {
+  const items = GARMENTS.map((garment) => {
     if (outfit.wearing.has(garment)) return takenItem(garment, covers, listing);
     const cover = covers.find((one) => one.garment === garment);
-    return cover?.job && owned.has(garment) ? coveredItem(cover, listing) : [];
-  });
+    return cover?.job && owned.has(garment) ? coveredItem(cover, listing) : null;
+  }).filter((item) => item !== null);
   const short = [
     ...outfit.unmet,
     ...outfit.jobs.filter(({ way }) => way.poor).map(({ need }) => need),
