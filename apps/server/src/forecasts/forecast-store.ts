@@ -1,4 +1,5 @@
 import { isStale, type Forecast, type ForecastIndex, type ForecastPage } from '@cwg/contracts';
+import { sql } from 'kysely';
 import type { Rider } from '../accounts/sessions';
 import type { Database } from '../database/schema';
 import { ApiError } from '../http/api-error';
@@ -66,30 +67,22 @@ export function saveForecast(
   attempt: Attempt,
   now: number,
 ): Promise<string> {
+  const { id, userId, routeId, startAt, fetchedAt } = forecast;
+  const { idempotencyKey = null, request } = attempt;
   const digest = digestOf(forecast);
-  const row = {
-    id: forecast.id,
-    user_id: rider.user.id,
-    route_id: forecast.routeId,
-    idempotency_key: attempt.idempotencyKey,
-    request: attempt.request,
-    start_at: forecast.startAt,
-    fetched_at: forecast.fetchedAt,
-    digest: JSON.stringify(digest),
-    body: JSON.stringify(forecast),
-  };
+  const body = JSON.stringify(forecast);
   return db.transaction().execute(async (trx) => {
-    const { numInsertedOrUpdatedRows } = await trx
-      .insertInto('forecasts')
-      .values(row)
-      .onConflict((conflict) => conflict.doNothing())
-      .executeTakeFirst();
-    if (!numInsertedOrUpdatedRows) {
-      return JSON.stringify(await earlierAnswer(trx, row.user_id, attempt, now));
-    }
+    // Plain SQL, here and for the plan: building these two takes longer than running them.
+    const { numAffectedRows } = await sql`
+      insert into forecasts
+        (id, user_id, route_id, idempotency_key, request, start_at, fetched_at, digest, body)
+      values (${id}, ${userId}, ${routeId}, ${idempotencyKey}, ${request}, ${startAt}, ${fetchedAt},
+        ${JSON.stringify(digest)}, ${body})
+      on conflict do nothing`.execute(trx);
+    if (!numAffectedRows) return JSON.stringify(await earlierAnswer(trx, userId, attempt, now));
     if (rider.user.plan === 'free') await spendForecast(trx, rider, now);
-    await planRide(trx, row, digest);
-    return row.body;
+    await planRide(trx, { id, user_id: userId, route_id: routeId }, digest);
+    return body;
   });
 }
 

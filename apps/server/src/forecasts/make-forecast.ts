@@ -44,18 +44,14 @@ function along(weather: RideWeather, leg: Leg, leewayMs?: number): Promise<Point
 async function adviseOn(ride: Ride, source: WeatherSource | null, now: number): Promise<Advised> {
   try {
     if (!source) throw new WeatherUnavailable('This server has no weather data yet.');
-    const places = ride.legs.flatMap(({ layout }) => layout.stations);
+    const [out, home] = ride.legs;
+    const places = [...out.layout.stations, ...(home?.layout.stations ?? [])];
     const weather = await source.forRide({ places, ...hoursRidden(ride.legs) });
     const advice = advise(ride, await Promise.all(ride.legs.map((leg) => along(weather, leg))));
     const { drawbacks } = advice;
     const better =
       drawbacks.avoidable.length > 0
-        ? betterStart(
-            ride,
-            drawbacks,
-            await along(weather, ride.legs[0], BETTER_START_REACH_MS),
-            now,
-          )
+        ? betterStart(ride, drawbacks, await along(weather, out, BETTER_START_REACH_MS), now)
         : undefined;
     return { advice, better, origin: weather.origin };
   } catch (error) {

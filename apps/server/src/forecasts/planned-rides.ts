@@ -1,4 +1,5 @@
 import { DAY_MS, HORIZON_MS, instantOf, START_GRACE_MS } from '@cwg/contracts';
+import { sql } from 'kysely';
 import type { Database, Tables } from '../database/schema';
 import type { Digest } from './digest';
 
@@ -13,18 +14,15 @@ export async function planRide(
   { id, user_id, route_id }: Pick<Stored, 'id' | 'user_id' | 'route_id'>,
   { plan }: Digest,
 ): Promise<void> {
-  const { day, startAt: start_at, lastStartAt: last_start_at, endsAt: ends_at } = plan;
-  const values = { forecast_id: id, start_at, last_start_at, ends_at };
-  await trx
-    .insertInto('planned_rides')
-    .values({ user_id, day, route_id, ...values })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['user_id', 'day', 'route_id'])
-        .doUpdateSet(values)
-        .where('planned_rides.forecast_id', '<', id),
-    )
-    .execute();
+  await sql`
+    insert into planned_rides
+      (user_id, day, route_id, forecast_id, start_at, last_start_at, ends_at)
+    values (${user_id}, ${plan.day}, ${route_id}, ${id}, ${plan.startAt},
+      ${plan.lastStartAt}, ${plan.endsAt})
+    on conflict (user_id, day, route_id) do update set
+      forecast_id = excluded.forecast_id, start_at = excluded.start_at,
+      last_start_at = excluded.last_start_at, ends_at = excluded.ends_at
+    where planned_rides.forecast_id < excluded.forecast_id`.execute(trx);
 }
 
 /** After a deletion, the latest forecast that is left for that route and day is the plan. */

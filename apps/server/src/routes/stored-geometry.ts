@@ -13,11 +13,25 @@ export interface NamedRoute {
   timeZone: string;
 }
 
-/** Riders plan the same routes again and again. Keyed by the stored text, so never out of date. */
-const parsedLayouts = new LRUCache<string, RideLayout>({
-  max: 200,
-  memoMethod: (text) => JSON.parse(text) as RideLayout,
-});
+/**
+ * Riders plan the same routes again and again. A sync can change a route's points, which its
+ * fingerprint shows, or only their times, and then a transfer changes its distance.
+ */
+const layouts = new LRUCache<string, RideLayout>({ max: 200 });
+
+async function readLayout(
+  db: Database,
+  routeId: string,
+  direction: Direction,
+): Promise<RideLayout> {
+  const { layout } = await db
+    .selectFrom('route_layouts')
+    .select('layout')
+    .where('route_id', '=', routeId)
+    .where('direction', '=', direction)
+    .executeTakeFirstOrThrow(routeNotFound);
+  return JSON.parse(layout) as RideLayout;
+}
 
 export async function storedLayout(
   db: Database,
@@ -25,14 +39,16 @@ export async function storedLayout(
   routeId: string,
   direction: Direction,
 ): Promise<NamedRoute & { layout: RideLayout }> {
-  const { name, layout, version, time_zone } = await ownRoute(db, userId, routeId)
-    .innerJoin('route_layouts', 'route_layouts.route_id', 'id')
-    .leftJoin('route_surveys', 'route_surveys.route_id', 'id')
-    .where('direction', '=', direction)
-    .select(['name', 'layout', 'version', 'time_zone'])
+  const { name, fingerprint, distance_km, version, time_zone } = await ownRoute(db, userId, routeId)
+    .leftJoin('route_surveys', 'route_id', 'id')
+    .select(['name', 'fingerprint', 'distance_km', 'version', 'time_zone'])
     .executeTakeFirstOrThrow(routeNotFound);
-  if (version === GEOMETRY_VERSION)
-    return { name, timeZone: time_zone!, layout: parsedLayouts.memo(layout) };
+  if (version === GEOMETRY_VERSION) {
+    const key = `${routeId} ${direction} ${fingerprint} ${distance_km}`;
+    const layout = layouts.get(key) ?? (await readLayout(db, routeId, direction));
+    layouts.set(key, layout);
+    return { name, timeZone: time_zone!, layout };
+  }
   const rebuilt = await rebuildRoute(db, routeId);
   if (!rebuilt) return storedLayout(db, userId, routeId, direction);
   return { name, timeZone: rebuilt.timeZone, layout: rebuilt.layouts[direction] };

@@ -11,35 +11,38 @@ function cycle(hours: number, sincePeak: number): number {
   return Math.cos(2 * Math.PI * (turns - Math.round(turns)));
 }
 
-function sampleHour(lat: number, lon: number, time: number): WeatherHour {
-  const hour = time / HOUR_MS;
-  // Weather systems drift east, so neighbouring places get the same weather a little apart.
-  const drift = hour - (2 * lon + lat);
-  const sinceNoon = hour - (12 - lon / 15);
+function sampleAt(lat: number, lon: number): (time: number) => WeatherHour {
+  const [seasons, sunniness] = [Math.sin(lat * RADIANS), Math.cos(lat * RADIANS)];
+  return (time) => {
+    const hour = time / HOUR_MS;
+    // Weather systems drift east, so neighbouring places get the same weather a little apart.
+    const drift = hour - (2 * lon + lat);
+    const sinceNoon = hour - (12 - lon / 15);
 
-  const summer = cycle(YEAR_HOURS, hour - WARMEST_HOUR_OF_YEAR) * Math.sin(lat * RADIANS);
-  const afternoon = cycle(24, sinceNoon - 3);
-  const shower = Math.max(0, 0.55 * cycle(53, drift) + 0.45 * cycle(11, drift));
-  const sun = Math.max(0, cycle(24, sinceNoon)) * Math.cos(lat * RADIANS) * (1 + 0.8 * summer);
-  const windKmh = 13 + 7 * cycle(41, drift) + 4 * afternoon;
-  return {
-    time,
-    tempC:
-      29 - 0.33 * Math.abs(lat) + 10 * summer + 5 * afternoon + 3 * cycle(97, drift) - 2 * shower,
-    windKmh,
-    gustKmh: windKmh * (1.4 + 0.5 * shower),
-    windFromDeg: compassDegrees(250 + 80 * cycle(71, drift)),
-    precipProbPct: 90 * shower * Math.sqrt(shower),
-    precipMmH: 7 * Math.max(0, shower - 0.5),
-    humidityPct: 66 - 14 * afternoon + 20 * shower,
-    uvIndex: 9 * sun * Math.sqrt(sun) * (1 - 0.7 * shower),
+    const summer = cycle(YEAR_HOURS, hour - WARMEST_HOUR_OF_YEAR) * seasons;
+    const afternoon = cycle(24, sinceNoon - 3);
+    const shower = Math.max(0, 0.55 * cycle(53, drift) + 0.45 * cycle(11, drift));
+    const sun = Math.max(0, cycle(24, sinceNoon)) * sunniness * (1 + 0.8 * summer);
+    const windKmh = 13 + 7 * cycle(41, drift) + 4 * afternoon;
+    return {
+      time,
+      tempC:
+        29 - 0.33 * Math.abs(lat) + 10 * summer + 5 * afternoon + 3 * cycle(97, drift) - 2 * shower,
+      windKmh,
+      gustKmh: windKmh * (1.4 + 0.5 * shower),
+      windFromDeg: compassDegrees(250 + 80 * cycle(71, drift)),
+      precipProbPct: 90 * shower * Math.sqrt(shower),
+      precipMmH: 7 * Math.max(0, shower - 0.5),
+      humidityPct: 66 - 14 * afternoon + 20 * shower,
+      uvIndex: 9 * sun * Math.sqrt(sun) * (1 - 0.7 * shower),
+    };
   };
 }
 
 const SAMPLE: RideWeather = {
   origin: { source: 'sample' },
   getHourlyPointForecast: (lat, lon, from, to) => ({
-    hours: wholeHours(from, to).map((time) => sampleHour(lat, lon, time)),
+    hours: wholeHours(from, to).map(sampleAt(lat, lon)),
     elevationM: 0,
   }),
 };

@@ -69,6 +69,21 @@ test('geometry is fetched only for a route that changed, which keeps its id', as
   expect(now[1].distanceKm).toBeLessThan(before[1].distanceKm / 2);
 });
 
+test('a forecast follows a route that a sync has changed, even at the same distance', async () => {
+  const world = await platformWorld();
+  const rider = await world.connected('ridewithgps', { routes: routes(1) });
+  const [{ id: routeId }] = await routesOf(rider);
+  const plan = { routeId, startAt: world.now(), effort: 'easy', direction: 'forward' };
+  const before = (await rider.post('/forecasts', plan)).body;
+  const [remote] = world.athlete('ridewithgps').routes;
+  Object.assign(remote, { updatedAt: LATER, points: remote.points.toReversed() });
+  await sync(rider);
+
+  const after = (await rider.post('/forecasts', plan)).body;
+  expect(after.distanceKm).toBe(before.distanceKm);
+  expect(after.outline).not.toEqual(before.outline);
+});
+
 test('a route gone from the platform is soft-deleted with no geometry, and can return', async () => {
   const world = await platformWorld();
   const rider = await world.connected('komoot', { routes: routes(1) });
