@@ -58,7 +58,7 @@ export async function earlierAnswer(
 
 /**
  * Stores the forecast and spends its quota in one transaction, so a crash leaves both or neither.
- * Gives the answer as the JSON that was stored, which is too large to write out twice.
+ * Gives the answer as the JSON that was stored, which is too large to write out or encode twice.
  */
 export function saveForecast(
   db: Database,
@@ -66,18 +66,18 @@ export function saveForecast(
   forecast: Forecast,
   attempt: Attempt,
   now: number,
-): Promise<string> {
+): Promise<Buffer<ArrayBuffer> | string> {
   const { id, userId, routeId, startAt, fetchedAt } = forecast;
   const { idempotencyKey = null, request } = attempt;
   const digest = digestOf(forecast);
-  const body = JSON.stringify(forecast);
+  const body = Buffer.from(JSON.stringify(forecast));
   return db.transaction().execute(async (trx) => {
     // Plain SQL, here and for the plan: building these two takes longer than running them.
     const { numAffectedRows } = await sql`
       insert into forecasts
         (id, user_id, route_id, idempotency_key, request, start_at, fetched_at, digest, body)
       values (${id}, ${userId}, ${routeId}, ${idempotencyKey}, ${request}, ${startAt}, ${fetchedAt},
-        ${JSON.stringify(digest)}, ${body})
+        ${JSON.stringify(digest)}, cast(${body} as text))
       on conflict do nothing`.execute(trx);
     if (!numAffectedRows) return JSON.stringify(await earlierAnswer(trx, userId, attempt, now));
     if (rider.user.plan === 'free') await spendForecast(trx, rider, now);

@@ -6,8 +6,6 @@ import { ownRoute, routeNotFound } from './own-routes';
 import { rebuildRoute } from './rebuild';
 import { GEOMETRY_VERSION } from './route-geometry';
 
-// One query, unless another version of the server measured the route.
-
 export interface NamedRoute {
   name: string;
   timeZone: string;
