@@ -6,9 +6,11 @@ import { wholeHours } from './whole-hours';
 const YEAR_HOURS = 365.25 * 24;
 const WARMEST_HOUR_OF_YEAR = 200 * 24;
 
+/** From 1 at the peak to −1 and back. Close to a cosine, of which a long ride would need thousands. */
 function cycle(hours: number, sincePeak: number): number {
   const turns = sincePeak / hours;
-  return Math.cos(2 * Math.PI * (turns - Math.round(turns)));
+  const away = 2 * Math.abs(turns - Math.round(turns));
+  return 1 - 2 * away * away * (3 - 2 * away);
 }
 
 function sampleAt(lat: number, lon: number): (time: number) => WeatherHour {
