@@ -83,11 +83,14 @@ test('an old route that cleaning would leave nothing of stays as it was', async 
 async function spoiledRoute(version, gpx = undefined) {
   const server = await testServer();
   const rider = await riderWithRoute(server, {}, gpx);
-  const read = async () => [
-    await storedLayout(server.db, rider.user.id, rider.route.id, 'reverse'),
-    await storedCourse(server.db, rider.user.id, rider.route.id),
+  const read = async ({ user, route } = rider) => [
+    await storedLayout(server.db, user.id, route.id, 'reverse'),
+    await storedCourse(server.db, user.id, route.id),
   ];
-  const sound = await read();
+  // From a twin, since a layout that has been read stays in memory.
+  const twin = await riderWithRoute(server, {}, gpx);
+  const sound = await read(twin);
+  await twin.delete(`/routes/${twin.route.id}`);
   await server.db.updateTable('route_layouts').set({ layout: '"other"' }).execute();
   await server.db.updateTable('route_tracks').set({ course: '"other"' }).execute();
   await server.db.updateTable('route_surveys').set({ version }).execute();
